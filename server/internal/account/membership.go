@@ -1,0 +1,76 @@
+package account
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"dutyline/server/internal/apperror"
+	"dutyline/server/internal/contract"
+	"dutyline/server/internal/database"
+)
+
+// ListUsers returns the fleet's users by name.
+func (service Service) ListUsers(ctx context.Context, fleetID uuid.UUID) ([]contract.User, error) {
+	var users []User
+	err := service.DB.WithContext(ctx).Order("lower(display_name), id").Find(&users, "fleet_id = ?", fleetID).Error
+	return lo.Map(users, func(user User, _ int) contract.User { return user.ToContract() }), err
+}
+
+// UpdateProfile replaces the user's name, licence number and language.
+func (service Service) UpdateProfile(ctx context.Context, userID uuid.UUID, request contract.ProfileRequest) (contract.User, error) {
+	user := User{ID: userID}
+	err := service.DB.WithContext(ctx).Model(&user).Clauses(clause.Returning{}).Updates(map[string]any{
+		"display_name": strings.TrimSpace(request.DisplayName),
+		"licence_no":   trimOptional(request.LicenceNo),
+		"locale":       request.Locale,
+	}).Error
+	return user.ToContract(), err
+}
+
+// UpdateMembership changes a user's role or active state.
+func (service Service) UpdateMembership(ctx context.Context, fleetID, userID uuid.UUID, request contract.MembershipRequest) (contract.User, error) {
+	var user User
+	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := lockFleet(tx, fleetID); err != nil {
+			return err
+		}
+		if err := tx.Take(&user, "fleet_id = ? AND id = ?", fleetID, userID).Error; err != nil {
+			return database.MapNotFound(err, "user", userID)
+		}
+		user.Role = lo.FromPtrOr(request.Role, user.Role)
+		if lo.FromPtrOr(request.Active, user.DeactivatedAt == nil) {
+			user.DeactivatedAt = nil
+		} else if user.DeactivatedAt == nil {
+			user.DeactivatedAt = new(service.Now())
+		}
+		if err := tx.Select("role", "deactivated_at").Updates(&user).Error; err != nil {
+			return fmt.Errorf("update user %s: %w", userID, err)
+		}
+		return requireManagerForActiveUsers(tx, fleetID)
+	})
+	return user.ToContract(), err
+}
+
+// lockFleet serializes membership changes, so that two managers cannot remove each other.
+func lockFleet(tx *gorm.DB, fleetID uuid.UUID) error {
+	return tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&Fleet{}, "id = ?", fleetID).Error
+}
+
+func requireManagerForActiveUsers(tx *gorm.DB, fleetID uuid.UUID) error {
+	var roles []contract.Role
+	err := tx.Model(&User{}).Where("fleet_id = ? AND deactivated_at IS NULL", fleetID).Distinct().Pluck("role", &roles).Error
+	if err != nil {
+		return fmt.Errorf("list active roles of fleet %s: %w", fleetID, err)
+	}
+	if len(roles) > 0 && !lo.Contains(roles, contract.RoleManager) {
+		return apperror.New(http.StatusConflict, "last_manager", "a fleet with active users needs an active manager")
+	}
+	return nil
+}

@@ -1,0 +1,23 @@
+// Package platform holds the infrastructure that every feature service receives.
+package platform
+
+import (
+	"log/slog"
+	"time"
+
+	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
+
+	"dutyline/server/internal/config"
+	"dutyline/server/internal/jobs"
+)
+
+// Dependencies is built once per process. Feature services embed it and keep no other state.
+type Dependencies struct {
+	Config config.Config
+	DB     *gorm.DB
+	Redis  *redis.Client
+	Jobs   *jobs.Queue
+	Logger *slog.Logger
+	Now    func() time.Time
+}
