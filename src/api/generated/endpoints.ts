@@ -1,0 +1,424 @@
+import { baseApi as api } from "../baseApi";
+export const addTagTypes = [
+  "Users",
+  "InviteCode",
+  "Logbook",
+  "Vehicles",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      refreshSession: build.mutation<
+        RefreshSessionApiResponse,
+        RefreshSessionApiArg
+      >({
+        query: () => ({ url: `/auth/refresh`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      requestResetCode: build.mutation<
+        RequestResetCodeApiResponse,
+        RequestResetCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/reset-codes`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      resetPassword: build.mutation<
+        ResetPasswordApiResponse,
+        ResetPasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      createFleet: build.mutation<CreateFleetApiResponse, CreateFleetApiArg>({
+        query: (queryArg) => ({
+          url: `/fleets`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      joinFleet: build.mutation<JoinFleetApiResponse, JoinFleetApiArg>({
+        query: (queryArg) => ({
+          url: `/fleets/join`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({ url: `/me`, method: "PUT", body: queryArg }),
+        invalidatesTags: ["Users"],
+      }),
+      getInviteCode: build.query<GetInviteCodeApiResponse, GetInviteCodeApiArg>(
+        {
+          query: () => ({ url: `/fleet/invite-code` }),
+          providesTags: ["InviteCode"],
+        },
+      ),
+      replaceInviteCode: build.mutation<
+        ReplaceInviteCodeApiResponse,
+        ReplaceInviteCodeApiArg
+      >({
+        query: () => ({ url: `/fleet/invite-code`, method: "POST" }),
+        invalidatesTags: ["InviteCode"],
+      }),
+      sendInvitation: build.mutation<
+        SendInvitationApiResponse,
+        SendInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/invitations`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+        query: () => ({ url: `/users` }),
+        providesTags: ["Users"],
+      }),
+      updateMembership: build.mutation<
+        UpdateMembershipApiResponse,
+        UpdateMembershipApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}`,
+          method: "PATCH",
+          body: queryArg.membershipRequest,
+        }),
+        invalidatesTags: ["Users"],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: [],
+      }),
+      listViolationDays: build.query<
+        ListViolationDaysApiResponse,
+        ListViolationDaysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/drivers/${queryArg.driverId}/violations`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Logbook"],
+      }),
+      syncRecords: build.mutation<SyncRecordsApiResponse, SyncRecordsApiArg>({
+        query: (queryArg) => ({ url: `/sync`, method: "POST", body: queryArg }),
+        invalidatesTags: [],
+      }),
+      listVehicles: build.query<ListVehiclesApiResponse, ListVehiclesApiArg>({
+        query: () => ({ url: `/vehicles` }),
+        providesTags: ["Vehicles"],
+      }),
+      createVehicle: build.mutation<
+        CreateVehicleApiResponse,
+        CreateVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vehicles`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Vehicles"],
+      }),
+      updateVehicle: build.mutation<
+        UpdateVehicleApiResponse,
+        UpdateVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vehicles/${queryArg.vehicleId}`,
+          method: "PUT",
+          body: queryArg.vehicleRequest,
+        }),
+        invalidatesTags: ["Vehicles"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type SignInApiResponse =
+  /** status 200 A session whose token lasts 30 days */ Session;
+export type SignInApiArg = SignInRequest;
+export type RefreshSessionApiResponse =
+  /** status 200 A session whose token lasts 30 days */ Session;
+export type RefreshSessionApiArg = void;
+export type RequestResetCodeApiResponse = unknown;
+export type RequestResetCodeApiArg = EmailRequest;
+export type ResetPasswordApiResponse =
+  /** status 200 A session whose token lasts 30 days */ Session;
+export type ResetPasswordApiArg = ResetPasswordRequest;
+export type CreateFleetApiResponse =
+  /** status 200 A session whose token lasts 30 days */ Session;
+export type CreateFleetApiArg = CreateFleetRequest;
+export type JoinFleetApiResponse =
+  /** status 200 A session whose token lasts 30 days */ Session;
+export type JoinFleetApiArg = JoinFleetRequest;
+export type UpdateProfileApiResponse = /** status 200 The saved user */ User;
+export type UpdateProfileApiArg = ProfileRequest;
+export type GetInviteCodeApiResponse =
+  /** status 200 The current invite code */ Invitation;
+export type GetInviteCodeApiArg = void;
+export type ReplaceInviteCodeApiResponse =
+  /** status 200 The current invite code */ Invitation;
+export type ReplaceInviteCodeApiArg = void;
+export type SendInvitationApiResponse = unknown;
+export type SendInvitationApiArg = EmailRequest;
+export type ListUsersApiResponse = /** status 200 The users */ User[];
+export type ListUsersApiArg = void;
+export type UpdateMembershipApiResponse = /** status 200 The saved user */ User;
+export type UpdateMembershipApiArg = {
+  userId: Id;
+  membershipRequest: MembershipRequest;
+};
+export type GetHealthApiResponse = unknown;
+export type GetHealthApiArg = void;
+export type ListViolationDaysApiResponse =
+  /** status 200 The log days, oldest first */ ViolationDay[];
+export type ListViolationDaysApiArg = {
+  driverId: Id;
+  from: LogDate;
+  to: LogDate;
+};
+export type SyncRecordsApiResponse =
+  /** status 200 One result for each item, in request order */ SyncResponse;
+export type SyncRecordsApiArg = SyncRequest;
+export type ListVehiclesApiResponse = /** status 200 The vehicles */ Vehicle[];
+export type ListVehiclesApiArg = void;
+export type CreateVehicleApiResponse =
+  /** status 200 The saved vehicle */ Vehicle;
+export type CreateVehicleApiArg = VehicleRequest;
+export type UpdateVehicleApiResponse =
+  /** status 200 The saved vehicle */ Vehicle;
+export type UpdateVehicleApiArg = {
+  vehicleId: Id;
+  vehicleRequest: VehicleRequest;
+};
+export type Id = string;
+export type Role = "driver" | "manager";
+export type Locale = "en" | "es";
+export type Timestamp = string;
+export type User = {
+  id: Id;
+  role: Role;
+  displayName: string;
+  email: string;
+  licenceNo: string;
+  locale: Locale;
+  active: boolean;
+  createdAt: Timestamp;
+};
+export type CycleRule = "US70_8" | "US60_7";
+export type Fleet = {
+  id: Id;
+  name: string;
+  timezone: string;
+  cycleRule: CycleRule;
+  officeAddress: string;
+  usdotNumber: string;
+};
+export type Session = {
+  token: string;
+  user: User;
+  fleet: Fleet;
+  serverTime: Timestamp;
+};
+export type FieldError = {
+  /** The dot-separated path of the field */
+  field: string;
+  /** The schema keyword or rule that failed */
+  code: string;
+};
+export type ErrorBody = {
+  /** A stable identifier that the app translates */
+  code: string;
+  /** Technical English for developers */
+  message: string;
+  fieldErrors: FieldError[];
+};
+export type Email = string;
+export type SignInRequest = {
+  email: Email;
+  password: string;
+};
+export type EmailRequest = {
+  email: Email;
+};
+export type TypedCode = string;
+export type Password = string;
+export type ResetPasswordRequest = {
+  email: Email;
+  code: TypedCode;
+  password: Password;
+};
+export type Name = string;
+export type Address = string;
+export type UsdotNumber = string;
+export type CreateFleetRequest = {
+  fleetName: Name;
+  /** An IANA name */
+  timezone: string;
+  cycleRule: CycleRule;
+  officeAddress: Address;
+  usdotNumber?: UsdotNumber;
+  displayName: Name;
+  email: Email;
+  password: Password;
+  locale: Locale;
+};
+export type LicenceNumber = string;
+export type JoinFleetRequest = {
+  inviteCode: TypedCode;
+  displayName: Name;
+  licenceNo?: LicenceNumber;
+  email: Email;
+  password: Password;
+  locale: Locale;
+};
+export type ProfileRequest = {
+  displayName: Name;
+  licenceNo?: LicenceNumber;
+  locale: Locale;
+};
+export type Invitation = {
+  inviteCode: string;
+};
+export type MembershipRequest = {
+  role?: Role;
+  active?: boolean;
+};
+export type LogDate = string;
+export type ViolationType = "drive11" | "window14" | "break30" | "cycle";
+export type ViolationDay = {
+  date: LogDate;
+  violations: ViolationType[];
+};
+export type SyncOutcome = "accepted" | "duplicate" | "rejected";
+export type SyncResult = {
+  id: string;
+  outcome: SyncOutcome;
+  error?: ErrorBody;
+};
+export type DutyStatus = "OFF" | "SB" | "D" | "ON";
+export type DutyOrigin = "driver" | "auto" | "edit";
+export type SpecialCategory = "personalConveyance" | "yardMove";
+export type Latitude = number;
+export type Longitude = number;
+export type Note = string;
+export type DutyEvent = {
+  status: DutyStatus;
+  start: Timestamp;
+  end?: Timestamp;
+  origin: DutyOrigin;
+  specialCategory?: SpecialCategory;
+  vehicleId?: Id;
+  lat?: Latitude;
+  lon?: Longitude;
+  locationName?: Name;
+  note?: Note;
+  editReason?: Note;
+};
+export type DutyEventSyncItem = {
+  id: Id;
+  kind: "dutyEvent";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: DutyEvent;
+};
+export type VehicleSelection = {
+  vehicleId?: Id;
+};
+export type VehicleSelectionSyncItem = {
+  id: Id;
+  kind: "vehicleSelection";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: VehicleSelection;
+};
+export type PriorDay = {
+  date: LogDate;
+  onDutyMinutes: number;
+};
+export type PriorHours = {
+  days: PriorDay[];
+};
+export type PriorHoursSyncItem = {
+  id: Id;
+  kind: "priorHours";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: PriorHours;
+};
+export type SyncItem =
+  DutyEventSyncItem | VehicleSelectionSyncItem | PriorHoursSyncItem;
+export type SyncResponse = {
+  results: SyncResult[];
+  records: SyncItem[];
+  cursor: number;
+  serverTime: Timestamp;
+};
+export type SyncRequest = {
+  /** The cursor of the last response; 0 downloads the last 14 log days */
+  cursor: number;
+  items: SyncItem[];
+};
+export type Vehicle = {
+  id: Id;
+  unitNo: string;
+  plate: string;
+  outOfService: boolean;
+  retired: boolean;
+};
+export type VehicleLabel = string;
+export type VehicleRequest = {
+  unitNo: VehicleLabel;
+  plate: VehicleLabel;
+  retired: boolean;
+};
+export const {
+  useSignInMutation,
+  useRefreshSessionMutation,
+  useRequestResetCodeMutation,
+  useResetPasswordMutation,
+  useCreateFleetMutation,
+  useJoinFleetMutation,
+  useUpdateProfileMutation,
+  useGetInviteCodeQuery,
+  useReplaceInviteCodeMutation,
+  useSendInvitationMutation,
+  useListUsersQuery,
+  useUpdateMembershipMutation,
+  useGetHealthQuery,
+  useListViolationDaysQuery,
+  useSyncRecordsMutation,
+  useListVehiclesQuery,
+  useCreateVehicleMutation,
+  useUpdateVehicleMutation,
+} = injectedRtkApi;

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native-paper';
+import { useTheme } from '../theme/ThemeContext';
+import type { Tone } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { TintedIcon } from './TintedIcon';
+import { Touchable } from './Touchable';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** The current value of a setting. */
+  value?: string;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?(): void;
+};
+
+export function ListRow(props: Props): ReactNode {
+  const { title, subtitle, value, icon, tone = 'neutral', leading, trailing, onPress } = props;
+  const content = (
+    <Row padding="md">
+      {icon ? <TintedIcon icon={icon} tone={tone} size="small" /> : leading}
+      <Column gap="none" fill>
+        <AppText variant="strong">{title}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="muted">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
+      {value ? (
+        <AppText variant="caption" color="muted" numberOfLines={1}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="muted" />)}
+    </Row>
+  );
+  if (!onPress) {
+    return content;
+  }
+  return (
+    <Touchable
+      accessibilityLabel={[title, subtitle, value].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+type SwitchRowProps = Pick<Props, 'title' | 'subtitle' | 'icon' | 'tone'> & {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+};
+
+export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  const control = (
+    <Switch
+      aria-label={props.title}
+      value={isOn}
+      onValueChange={onChange}
+      color={colors.accent}
+      hitSlop={12}
+    />
+  );
+  return <ListRow {...props} trailing={control} />;
+}

@@ -1,0 +1,34 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppSelector } from '../../store/hooks';
+import { selectCurrentVehicle } from '../../store/vehicleSelectors';
+import { Chip } from '../Chip';
+import { Touchable } from '../Touchable';
+import { VehicleSheet } from './VehicleSheet';
+
+/** Shows the selected vehicle, and opens the choice of another. */
+export function VehicleChip(): ReactNode {
+  const { t } = useTranslation();
+  const vehicle = useAppSelector(selectCurrentVehicle);
+  const [isOpen, setIsOpen] = useState(false);
+  const label = vehicle ? t('common.unit', { unitNo: vehicle.unitNo }) : t('hours.vehicle.none');
+  return (
+    <>
+      <Touchable
+        accessibilityLabel={`${t('hours.vehicle.label')}, ${label}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.target}
+      >
+        <Chip
+          label={label}
+          tone={vehicle?.outOfService ? 'danger' : 'neutral'}
+          icon={vehicle?.outOfService ? 'warning' : undefined}
+        />
+      </Touchable>
+      {isOpen && <VehicleSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ target: { flexShrink: 1 } });

@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { AppConfig } from '../../config';
+import type { NativeServices } from '../NativeServices';
+import { createConnectivity } from './connectivity';
+import { DateTimePicker } from './DateTimePicker';
+import { device } from './device';
+import { playHaptic } from './haptics';
+import { keychain } from './keychain';
+import { lifecycle } from './lifecycle';
+import { links } from './links';
+import { createNotifications } from './notifications';
+import { permissions } from './permissions';
+import { sharing } from './sharing';
+
+export function createNativeServices(config: AppConfig): NativeServices {
+  return {
+    storage: AsyncStorage,
+    keychain,
+    httpAdapter: 'xhr',
+    connectivity: createConnectivity(config.apiUrl),
+    lifecycle,
+    device,
+    permissions,
+    sharing,
+    links,
+    playHaptic,
+    DateTimePicker,
+    notifications: createNotifications(),
+  };
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { useAccount } from '../../hooks/useServices';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useAppSelector } from '../../store/hooks';
+import { selectQueuedRecords } from '../../store/recordSelectors';
+
+export function DeactivatedScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { fleet } = useAccount();
+  const signOut = useSignOut();
+  const queuedCount = useAppSelector(state => selectQueuedRecords(state).length);
+  return (
+    <Screen footer={<Button label={t('settings.signOut')} onPress={signOut} />}>
+      <Column fill justify="center">
+        <EmptyState
+          icon="person-remove-outline"
+          tone="neutral"
+          title={t('auth.deactivatedTitle')}
+          message={t('auth.deactivatedMessage', { fleetName: fleet.name })}
+        />
+        {queuedCount > 0 && (
+          <Banner
+            tone="warning"
+            icon="cloud-upload-outline"
+            title={t('sync.unsentCount', { count: queuedCount })}
+            message={t('sync.queuedHint')}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import type { TFunction } from 'i18next';
+import { findActiveAlert, planAlerts, type HoursAlert } from '../domain/logbook/alerts';
+import { getCurrentStatus, summarizeHours, type Logbook } from '../domain/logbook/hoursSummary';
+import { MINUTE_SECONDS } from '../domain/time';
+import type { LocalNotification } from '../native/types/notifications';
+import { selectLogbook } from '../store/logbookSelectors';
+import { observeStore } from '../store/observeStore';
+import { runInBackground } from './runInBackground';
+import type { BackgroundService, UserServices } from './types';
+
+const ID_PREFIX = 'hours-alert-';
+
+/** notifee refuses a trigger that has passed by the time it is created. */
+const SCHEDULING_MARGIN_SECONDS = 2;
+
+/** Minutes round up here, so that an alert at the 30-minute threshold says 30. */
+export function describeAlert(t: TFunction, alert: HoursAlert): { title: string; body: string } {
+  const count = Math.ceil(alert.remainingSeconds / MINUTE_SECONDS);
+  return {
+    title:
+      count > 0
+        ? t(`hours.alerts.${alert.clock}.upcoming`, { count })
+        : t(`hours.alerts.${alert.clock}.reached`),
+    body: t(`hours.alerts.${alert.clock}.advice`),
+  };
+}
+
+function buildNotification(t: TFunction, alert: HoursAlert, idSuffix: string): LocalNotification {
+  const channel = { id: 'hours', name: t('hours.alerts.channel') };
+  return { id: ID_PREFIX + idSuffix, channel, ...describeAlert(t, alert) };
+}
+
+async function replaceScheduledAlerts(services: UserServices, alerts: HoursAlert[]): Promise<void> {
+  const { native, clock, i18n } = services;
+  const scheduledIds = await native.notifications.listScheduledIds();
+  await native.notifications.cancel(scheduledIds.filter(id => id.startsWith(ID_PREFIX)));
+  for (const alert of alerts) {
+    const dueAt = Math.max(alert.dueAt, clock.getNow() + SCHEDULING_MARGIN_SECONDS);
+    await native.notifications.schedule(
+      buildNotification(i18n.t, alert, `${alert.clock}-${alert.thresholdMinutes}`),
+      clock.toDeviceTimeMs(dueAt),
+    );
+  }
+}
+
+/** Schedules the hours alerts ahead with the operating system, because timers stop in the background. */
+export const startHoursAlerts: BackgroundService = services => {
+  const { store, clock, native, i18n } = services;
+  let previousUpdate: Promise<unknown> = Promise.resolve();
+  const scheduleAlerts = (alerts: HoursAlert[]): void => {
+    // Updates run in order, or an older one could cancel the alerts of a newer one.
+    const update = previousUpdate.then(() => replaceScheduledAlerts(services, alerts));
+    runInBackground('schedule the hours alerts', update);
+    previousUpdate = update.catch(() => undefined);
+  };
+  const replanAlerts = (): void =>
+    scheduleAlerts(planAlerts(summarizeHours(selectLogbook(store.getState()), clock.getNow())));
+
+  const handleLogbookChange = (logbook: Logbook, previousLogbook?: Logbook): void => {
+    replanAlerts();
+    const hasStartedDriving =
+      getCurrentStatus(logbook) === 'D' &&
+      previousLogbook &&
+      getCurrentStatus(previousLogbook) !== 'D';
+    const alert = hasStartedDriving && findActiveAlert(summarizeHours(logbook, clock.getNow()));
+    if (alert) {
+      const notification = buildNotification(i18n.t, alert, 'now');
+      runInBackground('show the hours alert', native.notifications.display(notification));
+    }
+  };
+  const subscriptions = [
+    observeStore(store, selectLogbook, handleLogbookChange),
+    observeStore(
+      store,
+      ({ preferences, device }) =>
+        [
+          preferences.locale,
+          preferences.serverOffsetMs,
+          device.permissions.exactAlarms,
+          device.permissions.notifications,
+        ].join(),
+      replanAlerts,
+    ),
+  ];
+  return () => {
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    scheduleAlerts([]);
+  };
+};
