@@ -20,6 +20,46 @@ type ListProps<Value> = {
   onSelect(value: Value): void;
 };
 
+type RowProps = Omit<Choice<string>, 'value'> & {
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress(): void;
+};
+
+const MARK_ICONS = {
+  radio: ['ellipse-outline', 'checkmark-circle'],
+  checkbox: ['square-outline', 'checkbox'],
+} as const;
+
+export function ChoiceRow({
+  role,
+  label,
+  description,
+  icon,
+  tone,
+  isSelected,
+  onPress,
+}: RowProps): ReactNode {
+  const mark = (
+    <Icon
+      name={MARK_ICONS[role][isSelected ? 1 : 0]}
+      size={24}
+      color={isSelected ? 'accent' : 'muted'}
+    />
+  );
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      accessibilityLabel={label}
+      accessibilityHint={description}
+      onPress={() => onPress()}
+    >
+      <ListRow title={label} subtitle={description} icon={icon} tone={tone} trailing={mark} />
+    </Touchable>
+  );
+}
+
 export function ChoiceList<Value extends string>({
   choices,
   selectedValue,
@@ -27,28 +67,15 @@ export function ChoiceList<Value extends string>({
 }: ListProps<Value>): ReactNode {
   return (
     <Column gap="none" role="radiogroup">
-      {choices.map(({ value, label, description, icon, tone }) => {
-        const isSelected = value === selectedValue;
-        const mark = (
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={24}
-            color={isSelected ? 'accent' : 'muted'}
-          />
-        );
-        return (
-          <Touchable
-            key={value}
-            role="radio"
-            aria-checked={isSelected}
-            accessibilityLabel={label}
-            accessibilityHint={description}
-            onPress={() => onSelect(value)}
-          >
-            <ListRow title={label} subtitle={description} icon={icon} tone={tone} trailing={mark} />
-          </Touchable>
-        );
-      })}
+      {choices.map(({ value, ...choice }) => (
+        <ChoiceRow
+          key={value}
+          {...choice}
+          role="radio"
+          isSelected={value === selectedValue}
+          onPress={() => onSelect(value)}
+        />
+      ))}
     </Column>
   );
 }

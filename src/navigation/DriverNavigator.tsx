@@ -9,10 +9,27 @@ import { listRoutes } from './routes';
 import { RouteStack } from './RouteStack';
 import type { TabDefinition } from './TabBar';
 import { TabNavigator } from './TabNavigator';
+import { DrivingOverlay } from '../screens/driving/DrivingOverlay';
+import { PermissionBanner } from '../components/tracking/PermissionBanner';
+import { SosTabButton } from '../components/sos/SosTabButton';
+import { SosHeaderButton } from '../components/sos/SosHeaderButton';
+import { SosStatusBanner } from '../components/sos/SosStatusBanner';
+import { SosSheetHost } from '../components/sos/SosSheetHost';
+import { NotificationRouter } from '../components/notifications/NotificationRouter';
+import { DriverMessagesScreen } from '../screens/messages/DriverMessagesScreen';
+import { UnreadMessagesBadge } from '../screens/messages/components/UnreadMessagesBadge';
+import { RecapPrompt } from '../screens/recap/components/RecapPrompt';
 
 const TABS: TabDefinition[] = [
   { name: 'Home', component: HomeScreen, icon: 'home-outline', activeIcon: 'home' },
   { name: 'Hours', component: HoursScreen, icon: 'time-outline', activeIcon: 'time' },
+  {
+    name: 'Messages',
+    component: DriverMessagesScreen,
+    icon: 'chatbubbles-outline',
+    activeIcon: 'chatbubbles',
+    Badge: UnreadMessagesBadge,
+  },
   { name: 'Settings', component: SettingsScreen, icon: 'settings-outline', activeIcon: 'settings' },
 ];
 
@@ -20,13 +37,16 @@ const CHROME: ScreenChrome = {
   notices: (
     <>
       <ConnectionPill />
+      <SosStatusBanner />
       <HoursAlertBanner />
+      <PermissionBanner />
     </>
   ),
+  headerAction: <SosHeaderButton />,
 };
 
 function DriverTabs(): ReactNode {
-  return <TabNavigator tabs={TABS} />;
+  return <TabNavigator tabs={TABS} centerAction={<SosTabButton />} />;
 }
 
 const ROUTES = { Tabs: DriverTabs, ...listRoutes('driver') };
@@ -35,6 +55,10 @@ export function DriverNavigator(): ReactNode {
   return (
     <ScreenChromeContext value={CHROME}>
       <RouteStack routes={ROUTES} />
+      <DrivingOverlay />
+      <SosSheetHost />
+      <RecapPrompt />
+      <NotificationRouter />
     </ScreenChromeContext>
   );
 }

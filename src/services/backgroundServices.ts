@@ -4,8 +4,25 @@ import { startLocaleSync } from './localeSync';
 import { startSyncTriggers } from './outbox/startSyncTriggers';
 import type { BackgroundService } from './types';
 import { startVehicleCache } from './vehicleCache';
+import { startTracking } from './tracking/startTracking';
+import { startUploads } from './files/startUploads';
+import { startLibraryCache } from './files/startLibraryCache';
+import { startRealtime } from './realtime/startRealtime';
+import { startWorkCache } from './work/startWorkCache';
+import { startRouteProgress } from './routes/startRouteProgress';
 
 export const BACKGROUND_SERVICES: Record<Role, BackgroundService[]> = {
-  driver: [startSyncTriggers, startLocaleSync, startVehicleCache, startHoursAlerts],
-  manager: [startSyncTriggers, startLocaleSync],
+  driver: [
+    startSyncTriggers,
+    startLocaleSync,
+    startVehicleCache,
+    startHoursAlerts,
+    startTracking,
+    startUploads,
+    startLibraryCache,
+    startRealtime,
+    startWorkCache,
+    startRouteProgress,
+  ],
+  manager: [startSyncTriggers, startLocaleSync, startUploads, startRealtime],
 };

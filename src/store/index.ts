@@ -8,6 +8,9 @@ import { localValuesSlice } from './localValuesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recordsSlice } from './recordsSlice';
 import { sessionSlice } from './sessionSlice';
+import { trackingSlice } from './trackingSlice';
+import { filesSlice } from './filesSlice';
+import { realtimeSlice } from './realtimeSlice';
 
 type CachedQueries = Record<string, { data?: unknown }>;
 
@@ -28,6 +31,9 @@ const reducers = {
   records: recordsSlice.reducer,
   localValues: localValuesSlice.reducer,
   device: deviceSlice.reducer,
+  tracking: trackingSlice.reducer,
+  files: filesSlice.reducer,
+  realtime: realtimeSlice.reducer,
   preferences: preferencesSlice.reducer,
   api: api.reducer,
 };

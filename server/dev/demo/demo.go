@@ -54,6 +54,15 @@ func SeedOnce(ctx context.Context, server *app.App, clock *Clock, now time.Time)
 	seed := &seeder{server: server, clock: clock, now: now, location: location}
 	seed.seedFleet()
 	seed.seedDutyEvents()
+	seed.seedDistances()
+	seed.seedCertifications()
+	seed.seedDocuments()
+	seed.seedTraining()
+	seed.seedInspections()
+	seed.seedTasks()
+	seed.seedRoutes()
+	seed.seedSafety()
+	seed.seedMessages()
 	for _, job := range server.JobDefinitions {
 		if seed.err == nil {
 			seed.err = job.Run(ctx)

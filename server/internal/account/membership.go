@@ -14,6 +14,7 @@ import (
 	"dutyline/server/internal/apperror"
 	"dutyline/server/internal/contract"
 	"dutyline/server/internal/database"
+	"dutyline/server/internal/realtime"
 )
 
 // ListUsers returns the fleet's users by name.
@@ -55,7 +56,13 @@ func (service Service) UpdateMembership(ctx context.Context, fleetID, userID uui
 		}
 		return requireManagerForActiveUsers(tx, fleetID)
 	})
-	return user.ToContract(), err
+	if err != nil {
+		return contract.User{}, err
+	}
+	// A socket keeps the role that it had at its handshake.
+	service.Realtime.Disconnect(ctx, userID)
+	service.Realtime.PublishChange(ctx, realtime.ToManagers(fleetID), "Users")
+	return user.ToContract(), nil
 }
 
 // lockFleet serializes membership changes, so that two managers cannot remove each other.

@@ -13,6 +13,7 @@ import (
 	"dutyline/server/internal/apperror"
 	"dutyline/server/internal/auth"
 	"dutyline/server/internal/contract"
+	"dutyline/server/internal/realtime"
 )
 
 // FleetCreationHook adds a feature's starter content inside the transaction that creates a fleet.
@@ -76,6 +77,7 @@ func (service Service) JoinFleet(ctx context.Context, request contract.JoinFleet
 	if err := insertUser(db, driver); err != nil {
 		return contract.Session{}, err
 	}
+	service.Realtime.PublishChange(ctx, realtime.ToManagers(fleet.ID), "Users")
 	return service.createSession(ctx, driver)
 }
 

@@ -75,6 +75,7 @@ func (service Service) replacePassword(ctx context.Context, userID uuid.UUID, pa
 	if err != nil {
 		return contract.Session{}, fmt.Errorf("update password of user %s: %w", userID, err)
 	}
+	service.Realtime.Disconnect(ctx, userID)
 	return service.createSession(ctx, user)
 }
 

@@ -43,6 +43,7 @@ func (server *Server) NewHTTPApp() (*fiber.App, error) {
 		EnableIPValidation:           true,
 		ErrorHandler:                 server.handleError,
 	})
+	server.allowLargeUploads(app)
 	app.Use(requestid.New(), recover.New(), setDeadline, guard.findRoute, guard.newRateLimiter(), guard.authorize, guard.validate)
 	contract.RegisterHandlers(app, contract.NewStrictHandler(server, nil))
 	return app, nil

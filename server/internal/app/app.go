@@ -17,6 +17,8 @@ import (
 	"dutyline/server/internal/jobs"
 	"dutyline/server/internal/mail"
 	"dutyline/server/internal/platform"
+	"dutyline/server/internal/realtime"
+	"dutyline/server/internal/storage"
 )
 
 const shutdownTimeout = 15 * time.Second
@@ -44,18 +46,24 @@ func New(options Options) (*App, error) {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}
 	redisOptions.ContextTimeoutEnabled = true
+	store, err := storage.New(settings.Storage)
+	if err != nil {
+		return nil, err
+	}
 	db, err := database.Open(settings.DatabaseURL, settings.DatabasePoolSize, options.Logger)
 	if err != nil {
 		return nil, err
 	}
 	redisClient := redis.NewClient(redisOptions)
 	app := &App{Dependencies: &platform.Dependencies{
-		Config: settings,
-		DB:     db,
-		Redis:  redisClient,
-		Jobs:   jobs.NewQueue(redisClient, settings.RedisNamespace, options.Logger),
-		Logger: options.Logger,
-		Now:    options.Now,
+		Config:   settings,
+		DB:       db,
+		Redis:    redisClient,
+		Jobs:     jobs.NewQueue(redisClient, settings.RedisNamespace, options.Logger),
+		Realtime: &realtime.Hub{},
+		Storage:  store,
+		Logger:   options.Logger,
+		Now:      options.Now,
 	}}
 	server := api.NewServer(app.Dependencies)
 	app.JobDefinitions = append(server.ListJobs(), mail.NewDeliveryJob(db, options.MailSender))

@@ -27,6 +27,7 @@ type Config struct {
 	TLSKeyFile       string   `env:"TLS_KEY_FILE"`
 	TLSProxies       []string `env:"TLS_PROXIES"`
 	SMTP             SMTP     `envPrefix:"SMTP_"`
+	Storage          Storage
 }
 
 // SMTP holds the mail server's settings.

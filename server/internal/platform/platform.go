@@ -10,14 +10,18 @@ import (
 
 	"dutyline/server/internal/config"
 	"dutyline/server/internal/jobs"
+	"dutyline/server/internal/realtime"
+	"dutyline/server/internal/storage"
 )
 
 // Dependencies is built once per process. Feature services embed it and keep no other state.
 type Dependencies struct {
-	Config config.Config
-	DB     *gorm.DB
-	Redis  *redis.Client
-	Jobs   *jobs.Queue
-	Logger *slog.Logger
-	Now    func() time.Time
+	Config   config.Config
+	DB       *gorm.DB
+	Redis    *redis.Client
+	Jobs     *jobs.Queue
+	Realtime *realtime.Hub
+	Storage  storage.Store
+	Logger   *slog.Logger
+	Now      func() time.Time
 }

@@ -54,7 +54,7 @@ func NewServer(t testing.TB, overrides ...func(*config.Config)) *Server {
 
 	settings, err := config.Parse(map[string]string{
 		"DATABASE_URL": schemaURL.String(), "DATABASE_POOL_SIZE": "4", "REDIS_URL": redisURL, "REDIS_NAMESPACE": name,
-		"JWT_SECRET": rand.Text(), "PASSWORD_HASH_COST": "4", "AUTH_RATE_LIMIT": "100000",
+		"JWT_SECRET": rand.Text(), "PASSWORD_HASH_COST": "4", "AUTH_RATE_LIMIT": "100000", "STORAGE_DIRECTORY": t.TempDir(),
 	})
 	require.NoError(t, err)
 	for _, override := range overrides {

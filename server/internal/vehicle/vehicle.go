@@ -16,6 +16,7 @@ import (
 	"dutyline/server/internal/apperror"
 	"dutyline/server/internal/contract"
 	"dutyline/server/internal/platform"
+	"dutyline/server/internal/realtime"
 )
 
 // Service implements the vehicle operations.
@@ -54,7 +55,7 @@ func (service Service) List(ctx context.Context, fleetID uuid.UUID) ([]contract.
 func (service Service) Create(ctx context.Context, fleetID uuid.UUID, request contract.VehicleRequest) (contract.Vehicle, error) {
 	vehicle := buildVehicle(fleetID, uuid.New(), request)
 	err := service.DB.WithContext(ctx).Create(&vehicle).Error
-	return vehicle.toContract(), mapDuplicateUnit(err, vehicle.UnitNo)
+	return service.finishSave(ctx, vehicle, err)
 }
 
 // Update edits, retires or restores a vehicle.
@@ -65,7 +66,15 @@ func (service Service) Update(ctx context.Context, fleetID, vehicleID uuid.UUID,
 	if result.Error == nil && result.RowsAffected == 0 {
 		return contract.Vehicle{}, apperror.NewNotFound("vehicle", vehicleID)
 	}
-	return vehicle.toContract(), mapDuplicateUnit(result.Error, vehicle.UnitNo)
+	return service.finishSave(ctx, vehicle, result.Error)
+}
+
+func (service Service) finishSave(ctx context.Context, vehicle Vehicle, err error) (contract.Vehicle, error) {
+	if err != nil {
+		return contract.Vehicle{}, mapDuplicateUnit(err, vehicle.UnitNo)
+	}
+	service.Realtime.PublishChange(ctx, realtime.ToFleet(vehicle.FleetID), "Vehicles")
+	return vehicle.toContract(), nil
 }
 
 // RequireInFleet fails unless the fleet has every vehicle in vehicleIDs.

@@ -17,6 +17,28 @@ type Props<Value> = FieldProps & {
   onChange(value: Value): void;
 };
 
+type BoxProps = { label: string; valueLabel?: string; isInvalid: boolean; onPress(): void };
+
+/** The closed state of any field that opens a sheet. */
+export function SelectBox({ label, valueLabel, isInvalid, onPress }: BoxProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const text = valueLabel ?? t('common.choose');
+  return (
+    <Touchable
+      accessibilityLabel={`${label}, ${text}`}
+      onPress={onPress}
+      style={[
+        styles.box,
+        { backgroundColor: colors.card, borderColor: isInvalid ? colors.danger : colors.border },
+      ]}
+    >
+      <AppText color={valueLabel ? 'text' : 'muted'}>{text}</AppText>
+      <Icon name="chevron-down" size={18} color="muted" />
+    </Touchable>
+  );
+}
+
 /** A field that opens its choices in a sheet. */
 export function SelectField<Value extends string>({
   choices,
@@ -24,30 +46,20 @@ export function SelectField<Value extends string>({
   onChange,
   ...fieldProps
 }: Props<Value>): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { label, errorText } = fieldProps;
   const [isOpen, setIsOpen] = useState(false);
-  const selected = choices.find(choice => choice.value === value);
-  const valueLabel = selected?.label ?? t('common.choose');
+  const valueLabel = choices.find(choice => choice.value === value)?.label;
   return (
     <Field {...fieldProps}>
-      <Touchable
-        accessibilityLabel={`${fieldProps.label}, ${valueLabel}`}
+      <SelectBox
+        label={label}
+        valueLabel={valueLabel}
+        isInvalid={errorText !== undefined}
         onPress={() => setIsOpen(true)}
-        style={[
-          styles.box,
-          {
-            backgroundColor: colors.card,
-            borderColor: fieldProps.errorText ? colors.danger : colors.border,
-          },
-        ]}
-      >
-        <AppText color={selected ? 'text' : 'muted'}>{valueLabel}</AppText>
-        <Icon name="chevron-down" size={18} color="muted" />
-      </Touchable>
+      />
       {isOpen && (
         <ChoiceSheet
-          title={fieldProps.label}
+          title={label}
           choices={choices}
           selectedValue={value}
           onSelect={onChange}

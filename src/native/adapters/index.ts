@@ -11,6 +11,11 @@ import { links } from './links';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
 import { sharing } from './sharing';
+import { createLocationServices } from './location';
+import { createMediaServices } from './media';
+import { createSocketServices } from './socket';
+import { createPdfServices } from './pdf';
+import { createMapServices } from './map';
 
 export function createNativeServices(config: AppConfig): NativeServices {
   return {
@@ -26,5 +31,10 @@ export function createNativeServices(config: AppConfig): NativeServices {
     playHaptic,
     DateTimePicker,
     notifications: createNotifications(),
+    ...createLocationServices(),
+    ...createMediaServices(),
+    ...createSocketServices(),
+    ...createPdfServices(),
+    ...createMapServices(config),
   };
 }

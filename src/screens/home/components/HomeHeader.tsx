@@ -14,6 +14,7 @@ import { formatDuration } from '../../../domain/time';
 import { useHours } from '../../../hooks/useHours';
 import { useAccount } from '../../../hooks/useServices';
 import { dutyColors, spacing } from '../../../theme/tokens';
+import { NotificationBell } from '../../../components/notifications/NotificationBell';
 
 function StatusChip({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useTranslation();
@@ -48,6 +49,7 @@ export function HomeHeader(): ReactNode {
           <VehicleChip />
         </Row>
       </Column>
+      <NotificationBell />
       {isChoosingStatus && (
         <StatusSheet onSelect={requestStatus} onClose={() => setIsChoosingStatus(false)} />
       )}

@@ -1,0 +1,5 @@
+import type { LocationServices } from '../types/location';
+
+export function createLocationServices(): LocationServices {
+  return {}; // UNIMPLEMENTED
+}

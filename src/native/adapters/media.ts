@@ -1,0 +1,5 @@
+import type { MediaServices } from '../types/media';
+
+export function createMediaServices(): MediaServices {
+  return {}; // UNIMPLEMENTED
+}

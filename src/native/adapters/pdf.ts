@@ -1,0 +1,5 @@
+import type { PdfServices } from '../types/pdf';
+
+export function createPdfServices(): PdfServices {
+  return {}; // UNIMPLEMENTED
+}

@@ -1,0 +1,5 @@
+import type { SocketServices } from '../types/socket';
+
+export function createSocketServices(): SocketServices {
+  return {}; // UNIMPLEMENTED
+}

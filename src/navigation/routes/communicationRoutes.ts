@@ -1,0 +1,3 @@
+export type CommunicationParams = {}; // UNIMPLEMENTED
+
+export const communicationRoutes = { driver: {}, manager: {} };

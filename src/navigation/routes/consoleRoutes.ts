@@ -1,0 +1,3 @@
+export type ConsoleParams = {}; // UNIMPLEMENTED
+
+export const consoleRoutes = { driver: {}, manager: {} };

@@ -1,0 +1,3 @@
+export type LogbookParams = {}; // UNIMPLEMENTED
+
+export const logbookRoutes = { driver: {}, manager: {} };

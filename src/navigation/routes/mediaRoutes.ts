@@ -1,0 +1,3 @@
+export type MediaParams = {}; // UNIMPLEMENTED
+
+export const mediaRoutes = { driver: {}, manager: {} };

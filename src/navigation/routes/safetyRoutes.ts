@@ -1,0 +1,3 @@
+export type SafetyParams = {}; // UNIMPLEMENTED
+
+export const safetyRoutes = { driver: {}, manager: {} };

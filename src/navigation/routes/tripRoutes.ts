@@ -1,0 +1,3 @@
+export type TripParams = {}; // UNIMPLEMENTED
+
+export const tripRoutes = { driver: {}, manager: {} };

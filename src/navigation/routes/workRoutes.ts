@@ -1,0 +1,3 @@
+export type WorkParams = {}; // UNIMPLEMENTED
+
+export const workRoutes = { driver: {}, manager: {} };

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ConversationsScreen(): ReactNode {
+  return null; // UNIMPLEMENTED
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ReportShortcut(): ReactNode {
+  return null; // UNIMPLEMENTED
+}

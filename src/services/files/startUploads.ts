@@ -1,0 +1,3 @@
+import type { BackgroundService } from '../types';
+
+export const startUploads: BackgroundService = () => () => undefined; // UNIMPLEMENTED

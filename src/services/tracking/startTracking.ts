@@ -1,0 +1,3 @@
+import type { BackgroundService } from '../types';
+
+export const startTracking: BackgroundService = () => () => undefined; // UNIMPLEMENTED

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const filesSlice = createSlice({ name: 'files', initialState: {}, reducers: {} }); // UNIMPLEMENTED
