@@ -25,7 +25,11 @@ export function AssignTab(): ReactNode {
   }));
   return (
     <>
-      <SegmentedControl segments={segments} selectedValue={sectionName} onSelect={setSectionName} />
+      <SegmentedControl<SectionName>
+        segments={segments}
+        selectedValue={sectionName}
+        onSelect={setSectionName}
+      />
       <Section />
     </>
   );
