@@ -330,6 +330,28 @@ paths:
                 $ref: "#/components/schemas/SyncResponse"
         default:
           $ref: "#/components/responses/Error"
+  /me/position:
+    put:
+      operationId: reportPosition
+      summary: Replace the caller's latest on-duty position
+      description: This is not a sync item, because a queue of positions would be a track. A report that
+        is older than the stored one is ignored.
+      tags:
+        - Overview
+      security:
+        - bearerAuth:
+            - driver
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PositionReport"
+      responses:
+        "204":
+          description: The position is stored
+        default:
+          $ref: "#/components/responses/Error"
   /vehicles:
     get:
       operationId: listVehicles
@@ -859,6 +881,36 @@ components:
         - $ref: "#/components/schemas/DutyEventSyncItem"
         - $ref: "#/components/schemas/VehicleSelectionSyncItem"
         - $ref: "#/components/schemas/PriorHoursSyncItem"
+        - $ref: "#/components/schemas/DistanceSyncItem"
+    DailyDistance:
+      type: object
+      description: One phone's running GPS total for a log day. The greatest value holds.
+      additionalProperties: false
+      required:
+        - date
+        - distanceKm
+      properties:
+        date:
+          $ref: "#/components/schemas/LogDate"
+        distanceKm:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 5000
+    PositionReport:
+      type: object
+      additionalProperties: false
+      required:
+        - lat
+        - lon
+        - occurredAt
+      properties:
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
     Vehicle:
       type: object
       required:
@@ -978,6 +1030,33 @@ components:
           $ref: "#/components/schemas/Timestamp"
         payload:
           $ref: "#/components/schemas/PriorHours"
+    DistanceSyncItem:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - userId
+        - deviceId
+        - occurredAt
+        - payload
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          enum:
+            - distance
+        userId:
+          $ref: "#/components/schemas/Id"
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        payload:
+          $ref: "#/components/schemas/DailyDistance"
   securitySchemes:
     bearerAuth:
       type: http

@@ -3,6 +3,7 @@ export const addTagTypes = [
   "Users",
   "InviteCode",
   "Logbook",
+  "Overview",
   "Vehicles",
 ] as const;
 const injectedRtkApi = api
@@ -131,6 +132,17 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/sync`, method: "POST", body: queryArg }),
         invalidatesTags: [],
       }),
+      reportPosition: build.mutation<
+        ReportPositionApiResponse,
+        ReportPositionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/position`,
+          method: "PUT",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Overview"],
+      }),
       listVehicles: build.query<ListVehiclesApiResponse, ListVehiclesApiArg>({
         query: () => ({ url: `/vehicles` }),
         providesTags: ["Vehicles"],
@@ -207,6 +219,8 @@ export type ListViolationDaysApiArg = {
 export type SyncRecordsApiResponse =
   /** status 200 One result for each item, in request order */ SyncResponse;
 export type SyncRecordsApiArg = SyncRequest;
+export type ReportPositionApiResponse = unknown;
+export type ReportPositionApiArg = PositionReport;
 export type ListVehiclesApiResponse = /** status 200 The vehicles */ Vehicle[];
 export type ListVehiclesApiArg = void;
 export type CreateVehicleApiResponse =
@@ -376,8 +390,23 @@ export type PriorHoursSyncItem = {
   occurredAt: Timestamp;
   payload: PriorHours;
 };
+export type DailyDistance = {
+  date: LogDate;
+  distanceKm: number;
+};
+export type DistanceSyncItem = {
+  id: Id;
+  kind: "distance";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: DailyDistance;
+};
 export type SyncItem =
-  DutyEventSyncItem | VehicleSelectionSyncItem | PriorHoursSyncItem;
+  | DutyEventSyncItem
+  | VehicleSelectionSyncItem
+  | PriorHoursSyncItem
+  | DistanceSyncItem;
 export type SyncResponse = {
   results: SyncResult[];
   records: SyncItem[];
@@ -388,6 +417,11 @@ export type SyncRequest = {
   /** The cursor of the last response; 0 downloads the last 14 log days */
   cursor: number;
   items: SyncItem[];
+};
+export type PositionReport = {
+  lat: Latitude;
+  lon: Longitude;
+  occurredAt: Timestamp;
 };
 export type Vehicle = {
   id: Id;
@@ -418,6 +452,7 @@ export const {
   useGetHealthQuery,
   useListViolationDaysQuery,
   useSyncRecordsMutation,
+  useReportPositionMutation,
   useListVehiclesQuery,
   useCreateVehicleMutation,
   useUpdateVehicleMutation,
