@@ -115,6 +115,16 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: [],
       }),
+      getDriverLog: build.query<GetDriverLogApiResponse, GetDriverLogApiArg>({
+        query: (queryArg) => ({
+          url: `/drivers/${queryArg.driverId}/log`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Logbook"],
+      }),
       listViolationDays: build.query<
         ListViolationDaysApiResponse,
         ListViolationDaysApiArg
@@ -209,6 +219,13 @@ export type UpdateMembershipApiArg = {
 };
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type GetDriverLogApiResponse =
+  /** status 200 The records, with the earlier ones that are still in force on `from` */ DriverLog;
+export type GetDriverLogApiArg = {
+  driverId: Id;
+  from: LogDate;
+  to: LogDate;
+};
 export type ListViolationDaysApiResponse =
   /** status 200 The log days, oldest first */ ViolationDay[];
 export type ListViolationDaysApiArg = {
@@ -326,23 +343,56 @@ export type MembershipRequest = {
   active?: boolean;
 };
 export type LogDate = string;
-export type ViolationType = "drive11" | "window14" | "break30" | "cycle";
-export type ViolationDay = {
+export type Certification = {
   date: LogDate;
-  violations: ViolationType[];
+  eventIds: Id[];
+  signatureFileId: Id;
 };
-export type SyncOutcome = "accepted" | "duplicate" | "rejected";
-export type SyncResult = {
-  id: string;
-  outcome: SyncOutcome;
-  error?: ErrorBody;
+export type CertificationSyncItem = {
+  id: Id;
+  kind: "certification";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: Certification;
+};
+export type LogDayDetails = {
+  date: LogDate;
+  truck?: Name;
+  trailer?: Name;
+  coDriver?: Name;
+  shippingDocument?: Name;
+  distanceKm?: number;
+};
+export type LogDayDetailsSyncItem = {
+  id: Id;
+  kind: "logDayDetails";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: LogDayDetails;
+};
+export type Note = string;
+export type DutyNote = {
+  date: LogDate;
+  eventId: Id;
+  locationName?: Name;
+  note?: Note;
+  editReason?: Note;
+};
+export type DutyNoteSyncItem = {
+  id: Id;
+  kind: "dutyNote";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: DutyNote;
 };
 export type DutyStatus = "OFF" | "SB" | "D" | "ON";
 export type DutyOrigin = "driver" | "auto" | "edit";
 export type SpecialCategory = "personalConveyance" | "yardMove";
 export type Latitude = number;
 export type Longitude = number;
-export type Note = string;
 export type DutyEvent = {
   status: DutyStatus;
   start: Timestamp;
@@ -403,10 +453,28 @@ export type DistanceSyncItem = {
   payload: DailyDistance;
 };
 export type SyncItem =
+  | CertificationSyncItem
+  | LogDayDetailsSyncItem
+  | DutyNoteSyncItem
   | DutyEventSyncItem
   | VehicleSelectionSyncItem
   | PriorHoursSyncItem
   | DistanceSyncItem;
+export type DriverLog = {
+  driver: User;
+  items: SyncItem[];
+};
+export type ViolationType = "drive11" | "window14" | "break30" | "cycle";
+export type ViolationDay = {
+  date: LogDate;
+  violations: ViolationType[];
+};
+export type SyncOutcome = "accepted" | "duplicate" | "rejected";
+export type SyncResult = {
+  id: string;
+  outcome: SyncOutcome;
+  error?: ErrorBody;
+};
 export type SyncResponse = {
   results: SyncResult[];
   records: SyncItem[];
@@ -450,6 +518,7 @@ export const {
   useListUsersQuery,
   useUpdateMembershipMutation,
   useGetHealthQuery,
+  useGetDriverLogQuery,
   useListViolationDaysQuery,
   useSyncRecordsMutation,
   useReportPositionMutation,

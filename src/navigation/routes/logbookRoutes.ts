@@ -1,3 +1,5 @@
-export type LogbookParams = {}; // UNIMPLEMENTED
+import type { LogDate } from '../../domain/logDay';
+
+export type LogbookParams = { Report: undefined; Certify: { date: LogDate } };
 
 export const logbookRoutes = { driver: {}, manager: {} };
