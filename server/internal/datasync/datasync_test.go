@@ -2,7 +2,12 @@ package datasync_test
 
 import (
 	"encoding/json"
+	"math/rand/v2"
 	"net/http"
+	"reflect"
+	"slices"
+	"sync"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -93,7 +98,7 @@ func TestCursorReturnsOnlyLaterRecords(t *testing.T) {
 	fromSecondPhone := driver.BuildStatusChange(contract.DutyStatusD, -2*time.Hour)
 	driver.RequireSync(fromSecondPhone)
 
-	response := testutil.Decode[contract.SyncResponse](driver.Call(http.MethodPost, "/sync", apiclient.BuildSyncRequest(cursor)))
+	response := syncFromCursor(driver, cursor)
 
 	require.Len(t, response.Records, 1)
 	assert.Equal(t, fromSecondPhone.ID, decodeEvents(t, response)[0].ID)
@@ -135,4 +140,52 @@ func TestDeactivatedDriverCannotSyncAfter14Days(t *testing.T) {
 	response := driver.Call(http.MethodPost, "/sync", apiclient.BuildSyncRequest(0))
 
 	assert.Equal(t, "account_deactivated", response.RequireError(http.StatusForbidden).Code)
+}
+
+func syncFromCursor(driver testutil.Client, cursor int64, items ...apiclient.SyncItem) contract.SyncResponse {
+	return testutil.Decode[contract.SyncResponse](driver.Call(http.MethodPost, "/sync", apiclient.BuildSyncRequest(cursor, items...)))
+}
+
+func TestUploadReturnsASecondPhonesRecords(t *testing.T) {
+	driver := createDriver(t)
+	cursor := driver.Sync().Cursor
+	driver.RequireSync(driver.BuildStatusChange(contract.DutyStatusON, -time.Hour))
+
+	response := syncFromCursor(driver, cursor, driver.BuildStatusChange(contract.DutyStatusD, 0))
+
+	assert.Len(t, response.Records, 2)
+}
+
+func TestClampedRecordIsReturnedToAnUpToDatePhone(t *testing.T) {
+	driver := createDriver(t)
+	future := driver.Server.Now().Add(time.Hour)
+	item := driver.BuildItem("dutyEvent", contract.DutyEvent{Status: contract.DutyStatusD, Start: future, Origin: contract.DutyOriginDriver})
+
+	response := syncFromCursor(driver, driver.Sync().Cursor, item)
+
+	assert.Len(t, response.Records, 1)
+}
+
+func TestConcurrentReorderedReplaysStoreEachItemOnce(t *testing.T) {
+	driver := createDriver(t)
+	replica := testutil.Client{Session: driver.Session, Server: driver.Server.NewReplica()}
+	items := lo.Times(24, func(index int) apiclient.SyncItem {
+		return driver.BuildStatusChange(contract.DutyStatusON, -time.Duration(index)*time.Minute)
+	})
+	var acceptedCount atomic.Int64
+	var group sync.WaitGroup
+
+	for index, client := range []testutil.Client{driver, replica, driver, replica} {
+		shuffled := slices.Clone(items)
+		rand.New(rand.NewPCG(395, uint64(index))).Shuffle(len(shuffled), reflect.Swapper(shuffled))
+		group.Go(func() {
+			for batch := range slices.Chunk(shuffled, 3) {
+				acceptedCount.Add(int64(lo.Count(listOutcomes(client.Sync(batch...)), accepted)))
+			}
+		})
+	}
+	group.Wait()
+
+	assert.EqualValues(t, len(items), acceptedCount.Load())
+	assert.Len(t, driver.Sync().Records, len(items))
 }

@@ -19,19 +19,24 @@ type Handler struct {
 	// Store runs in the batch's transaction and returns the IDs that were not stored before.
 	// An *apperror.Error or a constraint violation rejects only the item that causes it.
 	Store func(batch *Batch, items []Item) (newIDs []uuid.UUID, err error)
+	// IsSelfLocking runs Store outside a transaction and without the sync lock, which saves three round trips.
+	// Store must then advance the user's version in the statement that writes, and set Batch.Version.
+	IsSelfLocking bool
 }
 
 // RecordSource lists the caller's records with a version in (afterVersion, untilVersion].
 // With afterVersion 0 it lists only what a new phone needs.
 type RecordSource func(db *gorm.DB, caller auth.Principal, afterVersion, untilVersion int64) ([]Item, error)
 
-// Batch is one transaction of a sync. It holds the caller's sync lock.
+// Batch is one transaction of a sync, for items of one kind. It holds the caller's sync lock.
 type Batch struct {
 	Tx         *gorm.DB
 	Caller     auth.Principal
 	ReceivedAt time.Time
 	// Version is stored with each record that a RecordSource lists.
 	Version int64
+	// HasAlteredItems makes the response return the stored records, because they differ from the uploaded ones.
+	HasAlteredItems bool
 
 	commitCallbacks []func(ctx context.Context)
 }

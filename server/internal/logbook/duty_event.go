@@ -2,7 +2,6 @@ package logbook
 
 import (
 	"encoding/json"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,7 +12,6 @@ import (
 	"dutyline/server/internal/contract"
 	"dutyline/server/internal/datasync"
 	"dutyline/server/internal/hos"
-	"dutyline/server/internal/vehicle"
 )
 
 const dutyEventKind = "dutyEvent"
@@ -22,60 +20,28 @@ const dutyEventKind = "dutyEvent"
 const clockSkewTolerance = time.Minute
 
 // DutyEvent is an append-only status change or, when EndAt is set, an edit.
+// Its JSON keys are the column names, for insertEventsSQL.
 type DutyEvent struct {
-	DriverID        uuid.UUID `gorm:"primaryKey"`
-	ID              uuid.UUID `gorm:"primaryKey"`
-	Version         int64
-	DeviceID        string
-	OccurredAt      time.Time
-	Status          contract.DutyStatus
-	StartAt         time.Time
-	EndAt           *time.Time
-	Origin          contract.DutyOrigin
-	SpecialCategory *contract.SpecialCategory
-	VehicleID       *uuid.UUID
-	Lat, Lon        *float64
-	LocationName    *string
-	Note            *string
-	EditReason      *string
+	DriverID        uuid.UUID                 `gorm:"primaryKey" json:"-"`
+	ID              uuid.UUID                 `gorm:"primaryKey" json:"id"`
+	Version         int64                     `json:"-"`
+	DeviceID        string                    `json:"device_id"`
+	OccurredAt      time.Time                 `json:"occurred_at"`
+	Status          contract.DutyStatus       `json:"status"`
+	StartAt         time.Time                 `json:"start_at"`
+	EndAt           *time.Time                `json:"end_at,omitempty"`
+	Origin          contract.DutyOrigin       `json:"origin"`
+	SpecialCategory *contract.SpecialCategory `json:"special_category,omitempty"`
+	VehicleID       *uuid.UUID                `json:"vehicle_id,omitempty"`
+	Lat             *float64                  `json:"lat,omitempty"`
+	Lon             *float64                  `json:"lon,omitempty"`
+	LocationName    *string                   `json:"location_name,omitempty"`
+	Note            *string                   `json:"note,omitempty"`
+	EditReason      *string                   `json:"edit_reason,omitempty"`
 }
 
-func (service Service) storeDutyEvents(batch *datasync.Batch, items []datasync.Item) ([]uuid.UUID, error) {
-	var storedIDs []uuid.UUID
-	itemIDs := lo.Map(items, func(item datasync.Item, _ int) uuid.UUID { return item.ID })
-	err := batch.Tx.Model(&DutyEvent{}).Where("driver_id = ? AND id IN ?", batch.Caller.UserID, itemIDs).Pluck("id", &storedIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("find stored duty events: %w", err)
-	}
-	var events []DutyEvent
-	for _, item := range items {
-		if lo.Contains(storedIDs, item.ID) {
-			continue
-		}
-		event, err := buildDutyEvent(batch, item)
-		if err != nil {
-			return nil, err
-		}
-		events = append(events, event)
-	}
-	if len(events) == 0 {
-		return nil, nil
-	}
-	return lo.Without(itemIDs, storedIDs...), service.insertDutyEvents(batch, events)
-}
-
-func (service Service) insertDutyEvents(batch *datasync.Batch, events []DutyEvent) error {
-	vehicleIDs := lo.FilterMap(events, func(event DutyEvent, _ int) (uuid.UUID, bool) {
-		return lo.FromPtr(event.VehicleID), event.VehicleID != nil
-	})
-	if err := vehicle.RequireInFleet(batch.Tx, batch.Caller.FleetID, vehicleIDs...); err != nil {
-		return err
-	}
-	if err := batch.Tx.Create(&events).Error; err != nil {
-		return fmt.Errorf("insert duty events: %w", err)
-	}
-	earliest := lo.EarliestBy(events, func(event DutyEvent) time.Time { return event.StartAt })
-	return updateViolations(batch.Tx, batch.Caller, earliest.StartAt, batch.ReceivedAt)
+func (event DutyEvent) toTimelineEvent() hos.Event {
+	return hos.Event{ID: event.ID, Status: hos.Status(event.Status), Start: event.StartAt, End: event.EndAt, OccurredAt: event.OccurredAt}
 }
 
 func buildDutyEvent(batch *datasync.Batch, item datasync.Item) (DutyEvent, error) {
@@ -89,11 +55,11 @@ func buildDutyEvent(batch *datasync.Batch, item datasync.Item) (DutyEvent, error
 	if err := validateEdit(batch, item, payload); err != nil {
 		return DutyEvent{}, err
 	}
+	batch.HasAlteredItems = batch.HasAlteredItems || payload.Start.After(batch.ReceivedAt)
 	startAt, err := datasync.ClampTime("payload.start", payload.Start, batch.ReceivedAt)
 	return DutyEvent{
 		DriverID:        item.UserID,
 		ID:              item.ID,
-		Version:         batch.Version,
 		DeviceID:        item.DeviceID,
 		OccurredAt:      item.OccurredAt,
 		Status:          payload.Status,
@@ -162,13 +128,14 @@ func (event DutyEvent) toItem() (datasync.Item, error) {
 	}, err
 }
 
-// selectEventsSince selects the events that affect the timeline from since onward:
-// later events, the status change in force at since, and edits that reach past it.
+// eventsSinceSQL selects the events that affect the timeline from @since onward:
+// later events, the status change in force at @since, and edits that reach past it.
+const eventsSinceSQL = `
+	SELECT * FROM duty_events WHERE driver_id = @driver AND start_at >= @since
+	UNION ALL (SELECT * FROM duty_events WHERE driver_id = @driver AND start_at < @since AND end_at IS NULL
+		ORDER BY start_at DESC, id DESC LIMIT 1)
+	UNION ALL SELECT * FROM duty_events WHERE driver_id = @driver AND start_at < @since AND end_at > @since`
+
 func selectEventsSince(db *gorm.DB, driverID uuid.UUID, since time.Time) *gorm.DB {
-	return db.Raw(`
-		SELECT * FROM duty_events WHERE driver_id = @driver AND start_at >= @since
-		UNION ALL (SELECT * FROM duty_events WHERE driver_id = @driver AND start_at < @since AND end_at IS NULL
-			ORDER BY start_at DESC, id DESC LIMIT 1)
-		UNION ALL SELECT * FROM duty_events WHERE driver_id = @driver AND start_at < @since AND end_at > @since`,
-		map[string]any{"driver": driverID, "since": since})
+	return db.Raw(eventsSinceSQL, map[string]any{"driver": driverID, "since": since})
 }

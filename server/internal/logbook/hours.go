@@ -1,7 +1,6 @@
 package logbook
 
 import (
-	"fmt"
 	"time"
 
 	"github.com/samber/lo"
@@ -15,19 +14,20 @@ import (
 // LoadHoursInput returns the driver's timeline from since until now, ready for hos.Calculate.
 // Pass GetHistoryStart(now) as since to get the clocks that the driver's phone shows.
 func LoadHoursInput(db *gorm.DB, driver auth.Principal, since, now time.Time) (hos.Input, error) {
-	var events []DutyEvent
-	if err := selectEventsSince(db, driver.UserID, since).Find(&events).Error; err != nil {
-		return hos.Input{}, fmt.Errorf("load duty events of driver %s: %w", driver.UserID, err)
-	}
-	priorHours, err := LoadLatestPayload[contract.PriorHours](db, driver.UserID, priorHoursKind)
-	return BuildHoursInput(driver, events, priorHours, since, now), err
+	current, err := loadSnapshot(db, driver, since, nil)
+	return buildInput(driver, current.events, current.PriorHours, since, now), err
 }
 
 // BuildHoursInput is LoadHoursInput for rows that are already loaded.
 func BuildHoursInput(driver auth.Principal, events []DutyEvent, priorHours contract.PriorHours, since, now time.Time) hos.Input {
-	timelineEvents := lo.Map(events, func(event DutyEvent, _ int) hos.Event {
-		return hos.Event{ID: event.ID, Status: hos.Status(event.Status), Start: event.StartAt, End: event.EndAt, OccurredAt: event.OccurredAt}
-	})
+	return buildInput(driver, convertToTimelineEvents(events), priorHours, since, now)
+}
+
+func convertToTimelineEvents(events []DutyEvent) []hos.Event {
+	return lo.Map(events, func(event DutyEvent, _ int) hos.Event { return event.toTimelineEvent() })
+}
+
+func buildInput(driver auth.Principal, timelineEvents []hos.Event, priorHours contract.PriorHours, since, now time.Time) hos.Input {
 	// Building one second past now keeps a status that starts at now as the last segment.
 	segments := hos.BuildTimeline(timelineEvents, now.Unix()+1)
 	for index := range segments {

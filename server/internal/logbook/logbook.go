@@ -28,7 +28,7 @@ type Service struct {
 // ListSyncHandlers returns the handlers of the logbook's sync item kinds.
 func (service Service) ListSyncHandlers() []datasync.Handler {
 	return []datasync.Handler{
-		{Kind: dutyEventKind, Roles: ownerRoles, Store: service.storeDutyEvents},
+		{Kind: dutyEventKind, Roles: ownerRoles, Store: service.storeDutyEvents, IsSelfLocking: true},
 		NewRecordHandler(VehicleSelectionKind, checkVehicleSelection),
 		NewRecordHandler(priorHoursKind, applyPriorHours),
 	}

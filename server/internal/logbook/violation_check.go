@@ -8,11 +8,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"dutyline/server/internal/auth"
-	"dutyline/server/internal/datasync"
-	"dutyline/server/internal/hos"
 	"dutyline/server/internal/jobs"
 )
 
@@ -37,33 +34,26 @@ func (service Service) runDueChecks(ctx context.Context) error {
 	}
 	var failures []error
 	for _, check := range checks {
-		failures = append(failures, db.Transaction(func(tx *gorm.DB) error {
-			if err := datasync.LockUser(tx, check.DriverID); err != nil {
-				return err
-			}
-			driver, err := auth.LoadPrincipal(tx, check.DriverID)
-			if err != nil {
-				return err
-			}
-			if driver.DeactivatedAt != nil {
-				// A former driver's log ends at deactivation.
-				return errors.Join(updateViolations(tx, driver, check.DueAt, *driver.DeactivatedAt), tx.Delete(&check).Error)
-			}
-			return updateViolations(tx, driver, check.DueAt, service.Now())
-		}))
+		failures = append(failures, db.Transaction(func(tx *gorm.DB) error { return service.runCheck(tx, check) }))
 	}
 	return errors.Join(failures...)
 }
 
-func scheduleViolationCheck(tx *gorm.DB, driverID uuid.UUID, input hos.Input, result hos.Result) error {
-	check := violationCheck{DriverID: driverID}
-	if GetCurrentStatus(input) != hos.Driving {
-		return tx.Delete(&check).Error
+func (service Service) runCheck(tx *gorm.DB, check violationCheck) error {
+	// A new version locks the driver's log, and makes a sync that has already read it start again.
+	if err := tx.Exec("UPDATE sync_states SET version = version + 1 WHERE user_id = ?", check.DriverID).Error; err != nil {
+		return fmt.Errorf("advance sync version of driver %s: %w", check.DriverID, err)
 	}
-	delaySeconds := result.Remaining.GetDrivableSeconds()
-	if delaySeconds == 0 {
-		delaySeconds = recheckSeconds
+	if err := tx.Delete(&check).Error; err != nil {
+		return fmt.Errorf("delete violation check of driver %s: %w", check.DriverID, err)
 	}
-	check.DueAt = time.Unix(input.Now+delaySeconds+1, 0)
-	return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&check).Error
+	driver, err := auth.LoadPrincipal(tx, check.DriverID)
+	if err != nil {
+		return err
+	}
+	if driver.DeactivatedAt != nil {
+		// A former driver's log ends at deactivation, and needs no further check.
+		return errors.Join(updateViolations(tx, driver, check.DueAt, *driver.DeactivatedAt), tx.Delete(&check).Error)
+	}
+	return updateViolations(tx, driver, check.DueAt, service.Now())
 }

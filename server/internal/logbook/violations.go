@@ -1,6 +1,7 @@
 package logbook
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"maps"
@@ -8,7 +9,9 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"dutyline/server/internal/apperror"
 	"dutyline/server/internal/auth"
@@ -40,12 +43,11 @@ func (service Service) ListViolationDays(ctx context.Context, caller auth.Princi
 			return nil, err
 		}
 	}
-	stored, err := loadViolations(db.Where("date <= ?", dates.To), driverID, dates.From)
-	days := []contract.ViolationDay{}
-	for _, date := range slices.Sorted(maps.Keys(stored)) {
-		days = append(days, contract.ViolationDay{Date: date, Violations: stored[date]})
-	}
-	return days, err
+	var days []LogDay
+	err := db.Order("date").Find(&days, "driver_id = ? AND date BETWEEN ? AND ?", driverID, dates.From, dates.To).Error
+	return lo.Map(days, func(day LogDay, _ int) contract.ViolationDay {
+		return contract.ViolationDay{Date: day.Date.Format(time.DateOnly), Violations: day.Violations}
+	}), err
 }
 
 // ParseLogDate returns the start of a log day, or an error that names field.
@@ -57,20 +59,61 @@ func ParseLogDate(field, date string, location *time.Location) (time.Time, error
 	return dayStart, nil
 }
 
-// updateViolations recalculates every log day that a change at changedAt can affect.
-// The caller holds the driver's sync lock.
+// violationUpdate is the difference between the stored violations of a driver and the calculated ones.
+type violationUpdate struct {
+	driverID  uuid.UUID
+	firstDate string
+	// calculated replaces the log days from firstDate onward. It is nil when they are already right.
+	calculated violationsByDate
+	// checkDueAt is when a driver who is Driving can first pass a limit, unless an earlier check is stored.
+	checkDueAt *time.Time
+}
+
+// planViolationUpdate recalculates every log day that a change at changedAt can affect.
+// current was loaded from GetHistoryStart(changedAt).
+func planViolationUpdate(driver auth.Principal, current snapshot, changedAt, now time.Time) violationUpdate {
+	input := buildInput(driver, current.events, current.PriorHours, GetHistoryStart(changedAt, driver.Location), now)
+	result := hos.Calculate(input)
+	since := hos.GetDayStart(changedAt, driver.Location, -retroactiveDayCount)
+	update := violationUpdate{driverID: driver.UserID, firstDate: hos.FormatLogDate(since, driver.Location)}
+
+	stored := lo.PickBy(current.Violations, func(date string, _ []contract.ViolationType) bool { return date >= update.firstDate })
+	if calculated := groupViolations(result.Violations, since, driver.Location); !maps.EqualFunc(stored, calculated, slices.Equal) {
+		update.calculated = calculated
+	}
+	if GetCurrentStatus(input) == hos.Driving {
+		dueAt := time.Unix(input.Now+cmp.Or(result.Remaining.GetDrivableSeconds(), recheckSeconds)+1, 0)
+		if current.CheckDueAt == nil || dueAt.Before(*current.CheckDueAt) {
+			update.checkDueAt = &dueAt
+		}
+	}
+	return update
+}
+
+func (update violationUpdate) isEmpty() bool {
+	return update.calculated == nil && update.checkDueAt == nil
+}
+
+func (update violationUpdate) apply(tx *gorm.DB) error {
+	if update.checkDueAt != nil {
+		check := violationCheck{DriverID: update.driverID, DueAt: *update.checkDueAt}
+		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&check).Error; err != nil {
+			return fmt.Errorf("schedule violation check of driver %s: %w", update.driverID, err)
+		}
+	}
+	if update.calculated == nil {
+		return nil
+	}
+	return replaceViolations(tx, update.driverID, update.firstDate, update.calculated)
+}
+
+// updateViolations plans and applies an update. The caller has advanced the driver's sync version in tx.
 func updateViolations(tx *gorm.DB, driver auth.Principal, changedAt, now time.Time) error {
-	input, err := LoadHoursInput(tx, driver, GetHistoryStart(changedAt, driver.Location), now)
+	current, err := loadSnapshot(tx, driver, GetHistoryStart(changedAt, driver.Location), nil)
 	if err != nil {
 		return err
 	}
-	result := hos.Calculate(input)
-	since := hos.GetDayStart(changedAt, driver.Location, -retroactiveDayCount)
-	firstDate := hos.FormatLogDate(since, driver.Location)
-	if err := replaceViolations(tx, driver.UserID, firstDate, groupViolations(result.Violations, since, driver.Location)); err != nil {
-		return err
-	}
-	return scheduleViolationCheck(tx, driver.UserID, input, result)
+	return planViolationUpdate(driver, current, changedAt, now).apply(tx)
 }
 
 func groupViolations(violations []hos.Violation, since time.Time, location *time.Location) violationsByDate {
@@ -87,23 +130,7 @@ func groupViolations(violations []hos.Violation, since time.Time, location *time
 	return grouped
 }
 
-func loadViolations(db *gorm.DB, driverID uuid.UUID, firstDate string) (violationsByDate, error) {
-	var days []LogDay
-	if err := db.Find(&days, "driver_id = ? AND date >= ?", driverID, firstDate).Error; err != nil {
-		return nil, fmt.Errorf("load log days of driver %s: %w", driverID, err)
-	}
-	stored := violationsByDate{}
-	for _, day := range days {
-		stored[day.Date.Format(time.DateOnly)] = day.Violations
-	}
-	return stored, nil
-}
-
 func replaceViolations(tx *gorm.DB, driverID uuid.UUID, firstDate string, calculated violationsByDate) error {
-	stored, err := loadViolations(tx, driverID, firstDate)
-	if err != nil || maps.EqualFunc(stored, calculated, slices.Equal) {
-		return err
-	}
 	if err := tx.Delete(&LogDay{}, "driver_id = ? AND date >= ?", driverID, firstDate).Error; err != nil {
 		return fmt.Errorf("delete log days of driver %s: %w", driverID, err)
 	}
