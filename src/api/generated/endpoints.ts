@@ -3,6 +3,7 @@ export const addTagTypes = [
   "Users",
   "InviteCode",
   "Logbook",
+  "Routes",
   "Overview",
   "Vehicles",
 ] as const;
@@ -138,6 +139,88 @@ const injectedRtkApi = api
         }),
         providesTags: ["Logbook"],
       }),
+      listOwnRoutes: build.query<ListOwnRoutesApiResponse, ListOwnRoutesApiArg>(
+        {
+          query: () => ({ url: `/me/routes` }),
+          providesTags: ["Routes"],
+        },
+      ),
+      listRoutes: build.query<ListRoutesApiResponse, ListRoutesApiArg>({
+        query: (queryArg) => ({
+          url: `/routes`,
+          params: {
+            done: queryArg.done,
+            driverId: queryArg.driverId,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Routes"],
+      }),
+      assignRoute: build.mutation<AssignRouteApiResponse, AssignRouteApiArg>({
+        query: (queryArg) => ({
+          url: `/routes`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Routes"],
+      }),
+      getRoute: build.query<GetRouteApiResponse, GetRouteApiArg>({
+        query: (queryArg) => ({ url: `/routes/${queryArg}` }),
+        providesTags: ["Routes"],
+      }),
+      cancelRoute: build.mutation<CancelRouteApiResponse, CancelRouteApiArg>({
+        query: (queryArg) => ({ url: `/routes/${queryArg}`, method: "DELETE" }),
+        invalidatesTags: ["Routes"],
+      }),
+      previewRoute: build.mutation<PreviewRouteApiResponse, PreviewRouteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/route-previews`,
+            method: "POST",
+            body: queryArg,
+          }),
+          invalidatesTags: [],
+        },
+      ),
+      shortenStopOrder: build.mutation<
+        ShortenStopOrderApiResponse,
+        ShortenStopOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/route-orders`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      listSavedStops: build.query<
+        ListSavedStopsApiResponse,
+        ListSavedStopsApiArg
+      >({
+        query: () => ({ url: `/saved-stops` }),
+        providesTags: ["Routes"],
+      }),
+      createSavedStop: build.mutation<
+        CreateSavedStopApiResponse,
+        CreateSavedStopApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-stops`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Routes"],
+      }),
+      deleteSavedStop: build.mutation<
+        DeleteSavedStopApiResponse,
+        DeleteSavedStopApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-stops/${queryArg}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Routes"],
+      }),
       syncRecords: build.mutation<SyncRecordsApiResponse, SyncRecordsApiArg>({
         query: (queryArg) => ({ url: `/sync`, method: "POST", body: queryArg }),
         invalidatesTags: [],
@@ -233,6 +316,35 @@ export type ListViolationDaysApiArg = {
   from: LogDate;
   to: LogDate;
 };
+export type ListOwnRoutesApiResponse = /** status 200 The routes */ Route[];
+export type ListOwnRoutesApiArg = void;
+export type ListRoutesApiResponse = /** status 200 One page */ RoutePage;
+export type ListRoutesApiArg = {
+  done?: boolean;
+  driverId?: Id;
+  /** The `nextCursor` of the previous page */
+  cursor?: string;
+};
+export type AssignRouteApiResponse = /** status 200 The assigned route */ Route;
+export type AssignRouteApiArg = RouteRequest;
+export type GetRouteApiResponse = /** status 200 The route */ Route;
+export type GetRouteApiArg = Id;
+export type CancelRouteApiResponse = unknown;
+export type CancelRouteApiArg = Id;
+export type PreviewRouteApiResponse =
+  /** status 200 The schedule */ RouteSchedule;
+export type PreviewRouteApiArg = RouteRequest;
+export type ShortenStopOrderApiResponse =
+  /** status 200 An order that is never longer than the given one */ StopOrder;
+export type ShortenStopOrderApiArg = StopOrderRequest;
+export type ListSavedStopsApiResponse =
+  /** status 200 The saved stops */ SavedStop[];
+export type ListSavedStopsApiArg = void;
+export type CreateSavedStopApiResponse =
+  /** status 200 The saved stop */ SavedStop;
+export type CreateSavedStopApiArg = StopRequest;
+export type DeleteSavedStopApiResponse = unknown;
+export type DeleteSavedStopApiArg = Id;
 export type SyncRecordsApiResponse =
   /** status 200 One result for each item, in request order */ SyncResponse;
 export type SyncRecordsApiArg = SyncRequest;
@@ -440,6 +552,30 @@ export type PriorHoursSyncItem = {
   occurredAt: Timestamp;
   payload: PriorHours;
 };
+export type RouteStart = {
+  routeId: Id;
+};
+export type RouteStartSyncItem = {
+  id: Id;
+  kind: "routeStart";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: RouteStart;
+};
+export type StopArrival = {
+  routeId: Id;
+  sequence: number;
+  arrived: boolean;
+};
+export type StopArrivalSyncItem = {
+  id: Id;
+  kind: "stopArrival";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: StopArrival;
+};
 export type DailyDistance = {
   date: LogDate;
   distanceKm: number;
@@ -459,6 +595,8 @@ export type SyncItem =
   | DutyEventSyncItem
   | VehicleSelectionSyncItem
   | PriorHoursSyncItem
+  | RouteStartSyncItem
+  | StopArrivalSyncItem
   | DistanceSyncItem;
 export type DriverLog = {
   driver: User;
@@ -468,6 +606,79 @@ export type ViolationType = "drive11" | "window14" | "break30" | "cycle";
 export type ViolationDay = {
   date: LogDate;
   violations: ViolationType[];
+};
+export type RouteStatus = "assigned" | "active" | "done";
+export type RouteStop = {
+  /** The first stop is 1 */
+  sequence: number;
+  name: string;
+  lat: Latitude;
+  lon: Longitude;
+  dwellMinutes: number;
+  arrivedAt?: Timestamp;
+};
+export type ScheduleEntryKind = "stop" | "break" | "rest" | "restart";
+export type ScheduleEntry = {
+  kind: ScheduleEntryKind;
+  /** The stop, or the stop that the driver is heading to */
+  sequence: number;
+  start: Timestamp;
+  end: Timestamp;
+  /** The road distance from the previous stop, or from the driver's position */
+  distanceKm: number;
+};
+export type RouteSchedule = {
+  calculatedAt: Timestamp;
+  departsAt: Timestamp;
+  /** False when the driver's position is unknown, so the schedule starts at the first stop */
+  hasOrigin: boolean;
+  roadFactor: number;
+  speedKmh: number;
+  entries: ScheduleEntry[];
+};
+export type Route = {
+  id: Id;
+  driverId: Id;
+  driverName: string;
+  name: string;
+  date: LogDate;
+  startsAt: Timestamp;
+  status: RouteStatus;
+  stops: RouteStop[];
+  /** The estimated road distance from the first stop to the last */
+  distanceKm: number;
+  schedule?: RouteSchedule;
+};
+export type RoutePage = {
+  items: Route[];
+  nextCursor?: string;
+};
+export type StopRequest = {
+  name: Name;
+  lat: Latitude;
+  lon: Longitude;
+  dwellMinutes: number;
+};
+export type StopRequests = StopRequest[];
+export type RouteRequest = {
+  driverId: Id;
+  name: Name;
+  startsAt: Timestamp;
+  stops: StopRequests;
+};
+export type StopOrder = {
+  stops: StopRequests;
+  savedKm: number;
+};
+export type StopOrderRequest = {
+  stops: StopRequests;
+};
+export type SavedStop = {
+  id: Id;
+  name: string;
+  lat: Latitude;
+  lon: Longitude;
+  dwellMinutes: number;
 };
 export type SyncOutcome = "accepted" | "duplicate" | "rejected";
 export type SyncResult = {
@@ -520,6 +731,16 @@ export const {
   useGetHealthQuery,
   useGetDriverLogQuery,
   useListViolationDaysQuery,
+  useListOwnRoutesQuery,
+  useListRoutesQuery,
+  useAssignRouteMutation,
+  useGetRouteQuery,
+  useCancelRouteMutation,
+  usePreviewRouteMutation,
+  useShortenStopOrderMutation,
+  useListSavedStopsQuery,
+  useCreateSavedStopMutation,
+  useDeleteSavedStopMutation,
   useSyncRecordsMutation,
   useReportPositionMutation,
   useListVehiclesQuery,
