@@ -342,6 +342,267 @@ paths:
                   $ref: "#/components/schemas/ViolationDay"
         default:
           $ref: "#/components/responses/Error"
+  /conversations:
+    get:
+      operationId: listConversations
+      summary: List the fleet's conversations, the most recent first
+      tags:
+        - Messages
+      security:
+        - bearerAuth:
+            - manager
+      responses:
+        "200":
+          description: One for each active driver, and for each other user with messages
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Conversation"
+        default:
+          $ref: "#/components/responses/Error"
+  /conversations/{driverId}:
+    get:
+      operationId: getConversation
+      summary: Get a driver's conversation
+      tags:
+        - Messages
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - name: driverId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: The conversation
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Conversation"
+        default:
+          $ref: "#/components/responses/Error"
+  /conversations/{driverId}/messages:
+    get:
+      operationId: listMessages
+      summary: List a conversation's messages, newest first
+      tags:
+        - Messages
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - name: driverId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MessagePage"
+        default:
+          $ref: "#/components/responses/Error"
+  /conversations/{driverId}/read:
+    post:
+      operationId: markConversationRead
+      summary: Mark the other side's messages as read, up to and including one
+      tags:
+        - Messages
+        - Notifications
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - name: driverId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReadReceiptRequest"
+            example:
+              messageId: 0197594c-0000-7000-8000-000000000000
+      responses:
+        "204":
+          description: The messages are marked
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: List the caller's inbox, newest first
+      tags:
+        - Notifications
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InboxPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications/{notificationId}/read:
+    post:
+      operationId: markNotificationRead
+      summary: Mark one inbox entry as read
+      tags:
+        - Notifications
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - name: notificationId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "204":
+          description: The entry is marked
+        default:
+          $ref: "#/components/responses/Error"
+  /inbox/read:
+    post:
+      operationId: markInboxRead
+      summary: Mark every inbox entry as read
+      tags:
+        - Notifications
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      responses:
+        "204":
+          description: The entries are marked
+        default:
+          $ref: "#/components/responses/Error"
+  /unread-counts:
+    get:
+      operationId: getUnreadCounts
+      summary: Count the caller's unread messages and inbox entries
+      tags:
+        - Messages
+        - Notifications
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      responses:
+        "200":
+          description: The counts
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnreadCounts"
+        default:
+          $ref: "#/components/responses/Error"
+  /missed-pushes:
+    get:
+      operationId: listMissedPushes
+      summary: List the pushes of the unread entries that are newer than `since`
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - name: since
+          in: query
+          required: true
+          example: "2026-06-01T00:00:00Z"
+          schema:
+            $ref: "#/components/schemas/Timestamp"
+      responses:
+        "200":
+          description: At most the latest 10, oldest first
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/PushMessage"
+        default:
+          $ref: "#/components/responses/Error"
+  /notification-preferences:
+    get:
+      operationId: getNotificationPreferences
+      summary: Get the caller's notification choices
+      tags:
+        - NotificationPreferences
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      responses:
+        "200":
+          description: The choices
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationPreferences"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateNotificationPreferences
+      summary: Replace the caller's notification choices
+      tags:
+        - NotificationPreferences
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NotificationPreferences"
+      responses:
+        "200":
+          description: The saved choices
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationPreferences"
+        default:
+          $ref: "#/components/responses/Error"
+  /ready:
+    get:
+      operationId: getReadiness
+      summary: Readiness probe. It fails with 503 while PostgreSQL is unreachable.
+      security: []
+      responses:
+        "200":
+          description: The replica can serve requests
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Readiness"
+        default:
+          $ref: "#/components/responses/Error"
   /me/routes:
     get:
       operationId: listOwnRoutes
@@ -561,6 +822,73 @@ paths:
       responses:
         "204":
           description: The saved stop is deleted
+        default:
+          $ref: "#/components/responses/Error"
+  /sos-flags:
+    get:
+      operationId: listSosFlags
+      summary: List the fleet's SOS flags, or a driver's own, newest first
+      tags:
+        - Sos
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SosFlagPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /open-sos-flags:
+    get:
+      operationId: listOpenSosFlags
+      summary: List the flags that are neither acknowledged nor cancelled, oldest first
+      tags:
+        - Sos
+      security:
+        - bearerAuth:
+            - manager
+      responses:
+        "200":
+          description: The flags
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/SosFlag"
+        default:
+          $ref: "#/components/responses/Error"
+  /sos-flags/{sosId}/acknowledgement:
+    post:
+      operationId: acknowledgeSosFlag
+      summary: Acknowledge a flag. The first acknowledgement holds.
+      tags:
+        - Sos
+        - Notifications
+        - Overview
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: sosId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: The flag
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SosFlag"
         default:
           $ref: "#/components/responses/Error"
   /sync:
@@ -1148,6 +1476,366 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/ViolationType"
+    MessageText:
+      type: string
+      minLength: 1
+      maxLength: 2000
+      pattern: ^\s*[^\s\x00][^\x00]*$
+    MessagePayload:
+      type: object
+      description: Needs `text`, `photoId` or both. `driverId` names the conversation.
+      additionalProperties: false
+      required:
+        - driverId
+      properties:
+        driverId:
+          $ref: "#/components/schemas/Id"
+        text:
+          $ref: "#/components/schemas/MessageText"
+        photoId:
+          $ref: "#/components/schemas/Id"
+    Message:
+      type: object
+      description: "`occurredAt` is when it was written, and `createdAt` is when the server received it"
+      required:
+        - id
+        - driverId
+        - isFromDriver
+        - text
+        - occurredAt
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        driverId:
+          $ref: "#/components/schemas/Id"
+        senderId:
+          $ref: "#/components/schemas/Id"
+        senderName:
+          type: string
+        isFromDriver:
+          type: boolean
+        text:
+          type: string
+        photoId:
+          $ref: "#/components/schemas/Id"
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        readAt:
+          $ref: "#/components/schemas/Timestamp"
+    MessagePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Message"
+        nextCursor:
+          type: string
+    Conversation:
+      type: object
+      required:
+        - driverId
+        - driverName
+        - isActiveDriver
+        - dutyStatus
+        - unreadCount
+      properties:
+        driverId:
+          $ref: "#/components/schemas/Id"
+        driverName:
+          type: string
+        isActiveDriver:
+          type: boolean
+        dutyStatus:
+          $ref: "#/components/schemas/DutyStatus"
+        unreadCount:
+          type: integer
+        lastMessage:
+          $ref: "#/components/schemas/Message"
+    ReadReceiptRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - messageId
+      properties:
+        messageId:
+          $ref: "#/components/schemas/Id"
+    ReadReceipt:
+      type: object
+      required:
+        - driverId
+        - messageId
+        - readAt
+      properties:
+        driverId:
+          $ref: "#/components/schemas/Id"
+        messageId:
+          $ref: "#/components/schemas/Id"
+        readAt:
+          $ref: "#/components/schemas/Timestamp"
+    NotificationCategory:
+      type: string
+      enum:
+        - message
+        - sos
+        - work
+        - safety
+        - reward
+        - fleet
+    OptionalNotificationCategory:
+      type: string
+      enum:
+        - message
+        - work
+        - safety
+        - reward
+        - fleet
+    InboxEntry:
+      type: object
+      required:
+        - id
+        - category
+        - title
+        - body
+        - screen
+        - params
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        category:
+          $ref: "#/components/schemas/NotificationCategory"
+        title:
+          type: string
+        body:
+          type: string
+        screen:
+          type: string
+          description: A route name of the app
+        params:
+          type: object
+          additionalProperties:
+            type: string
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        readAt:
+          $ref: "#/components/schemas/Timestamp"
+    InboxPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/InboxEntry"
+        nextCursor:
+          type: string
+    UnreadCounts:
+      type: object
+      required:
+        - messageCount
+        - notificationCount
+      properties:
+        messageCount:
+          type: integer
+        notificationCount:
+          type: integer
+    NotificationPreferences:
+      type: object
+      description: A muted category reaches the inbox without a push. SOS cannot be muted.
+      additionalProperties: false
+      required:
+        - mutedCategories
+      properties:
+        mutedCategories:
+          type: array
+          maxItems: 5
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/OptionalNotificationCategory"
+    PushData:
+      type: object
+      required:
+        - notificationId
+        - category
+        - screen
+        - params
+        - createdAt
+      properties:
+        notificationId:
+          $ref: "#/components/schemas/Id"
+        category:
+          $ref: "#/components/schemas/NotificationCategory"
+        screen:
+          type: string
+        params:
+          type: object
+          additionalProperties:
+            type: string
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+    PushMessage:
+      type: object
+      required:
+        - title
+        - body
+        - data
+      properties:
+        title:
+          type: string
+        body:
+          type: string
+        data:
+          $ref: "#/components/schemas/PushData"
+    Readiness:
+      type: object
+      required:
+        - isRedisReachable
+      properties:
+        isRedisReachable:
+          type: boolean
+    RealtimeEvent:
+      description: A text message of the WebSocket at `GET /socket`. The handshake carries the token in
+        the Authorization header, or as the subprotocols `bearer, <token>`.
+      x-go-type: json.RawMessage
+      oneOf:
+        - $ref: "#/components/schemas/MessageNewEvent"
+        - $ref: "#/components/schemas/MessageReadEvent"
+        - $ref: "#/components/schemas/SosFlagEvent"
+        - $ref: "#/components/schemas/SosAckEvent"
+        - $ref: "#/components/schemas/DefectNewEvent"
+        - $ref: "#/components/schemas/DataChangedEvent"
+        - $ref: "#/components/schemas/PushEvent"
+        - $ref: "#/components/schemas/ReadyEvent"
+        - $ref: "#/components/schemas/PongEvent"
+    MessageNewEvent:
+      type: object
+      required:
+        - type
+        - payload
+      properties:
+        type:
+          type: string
+          enum:
+            - message:new
+        payload:
+          $ref: "#/components/schemas/Message"
+    MessageReadEvent:
+      type: object
+      required:
+        - type
+        - payload
+      properties:
+        type:
+          type: string
+          enum:
+            - message:read
+        payload:
+          $ref: "#/components/schemas/ReadReceipt"
+    SosFlagEvent:
+      type: object
+      description: A flag was raised or cancelled
+      required:
+        - type
+        - payload
+      properties:
+        type:
+          type: string
+          enum:
+            - sos:flag
+        payload:
+          $ref: "#/components/schemas/SosFlag"
+    SosAckEvent:
+      type: object
+      required:
+        - type
+        - payload
+      properties:
+        type:
+          type: string
+          enum:
+            - sos:ack
+        payload:
+          $ref: "#/components/schemas/SosFlag"
+    DefectNewEvent:
+      type: object
+      required:
+        - type
+        - payload
+      properties:
+        type:
+          type: string
+          enum:
+            - defect:new
+        payload:
+          $ref: "#/components/schemas/DefectReference"
+    DataChangedEvent:
+      type: object
+      required:
+        - type
+        - payload
+      properties:
+        type:
+          type: string
+          enum:
+            - data:changed
+        payload:
+          $ref: "#/components/schemas/DataChange"
+    PushEvent:
+      type: object
+      required:
+        - type
+        - payload
+      properties:
+        type:
+          type: string
+          enum:
+            - push
+        payload:
+          $ref: "#/components/schemas/PushMessage"
+    ReadyEvent:
+      type: object
+      description: Events flow from now on, and earlier ones may be lost, so the client reloads
+      required:
+        - type
+      properties:
+        type:
+          type: string
+          enum:
+            - ready
+    PongEvent:
+      type: object
+      description: Answers the text message `ping`
+      required:
+        - type
+      properties:
+        type:
+          type: string
+          enum:
+            - pong
+    DefectReference:
+      type: object
+      required:
+        - defectId
+      properties:
+        defectId:
+          $ref: "#/components/schemas/Id"
+    DataChange:
+      type: object
+      description: The OpenAPI tags of the data to reload
+      required:
+        - tags
+      properties:
+        tags:
+          type: array
+          items:
+            type: string
     RouteStatus:
       type: string
       enum:
@@ -1386,6 +2074,81 @@ components:
           maximum: 25
         arrived:
           type: boolean
+    SosStatus:
+      type: string
+      description: A flag that is still pending exists only in the phone's outbox
+      enum:
+        - sent
+        - cancelled
+        - acknowledged
+    SosFlagPayload:
+      type: object
+      additionalProperties: false
+      properties:
+        vehicleId:
+          $ref: "#/components/schemas/Id"
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        locationName:
+          $ref: "#/components/schemas/Name"
+    SosCancellation:
+      type: object
+      description: Must occur within 10 seconds of the flag, however late it is uploaded
+      additionalProperties: false
+      required:
+        - sosId
+      properties:
+        sosId:
+          $ref: "#/components/schemas/Id"
+    SosFlag:
+      type: object
+      required:
+        - id
+        - driverId
+        - driverName
+        - status
+        - occurredAt
+        - receivedAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        driverId:
+          $ref: "#/components/schemas/Id"
+        driverName:
+          type: string
+        unitNo:
+          type: string
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        locationName:
+          type: string
+        status:
+          $ref: "#/components/schemas/SosStatus"
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        receivedAt:
+          $ref: "#/components/schemas/Timestamp"
+        acknowledgedBy:
+          $ref: "#/components/schemas/Id"
+        acknowledgedByName:
+          type: string
+        acknowledgedAt:
+          $ref: "#/components/schemas/Timestamp"
+    SosFlagPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SosFlag"
+        nextCursor:
+          type: string
     SyncRequest:
       type: object
       additionalProperties: false
@@ -1453,8 +2216,11 @@ components:
         - $ref: "#/components/schemas/DutyEventSyncItem"
         - $ref: "#/components/schemas/VehicleSelectionSyncItem"
         - $ref: "#/components/schemas/PriorHoursSyncItem"
+        - $ref: "#/components/schemas/MessageSyncItem"
         - $ref: "#/components/schemas/RouteStartSyncItem"
         - $ref: "#/components/schemas/StopArrivalSyncItem"
+        - $ref: "#/components/schemas/SosFlagSyncItem"
+        - $ref: "#/components/schemas/SosCancellationSyncItem"
         - $ref: "#/components/schemas/DistanceSyncItem"
     DailyDistance:
       type: object
@@ -1685,6 +2451,33 @@ components:
           $ref: "#/components/schemas/Timestamp"
         payload:
           $ref: "#/components/schemas/PriorHours"
+    MessageSyncItem:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - userId
+        - deviceId
+        - occurredAt
+        - payload
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          enum:
+            - message
+        userId:
+          $ref: "#/components/schemas/Id"
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        payload:
+          $ref: "#/components/schemas/MessagePayload"
     RouteStartSyncItem:
       type: object
       additionalProperties: false
@@ -1739,6 +2532,60 @@ components:
           $ref: "#/components/schemas/Timestamp"
         payload:
           $ref: "#/components/schemas/StopArrival"
+    SosFlagSyncItem:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - userId
+        - deviceId
+        - occurredAt
+        - payload
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          enum:
+            - sosFlag
+        userId:
+          $ref: "#/components/schemas/Id"
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        payload:
+          $ref: "#/components/schemas/SosFlagPayload"
+    SosCancellationSyncItem:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - userId
+        - deviceId
+        - occurredAt
+        - payload
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          enum:
+            - sosCancellation
+        userId:
+          $ref: "#/components/schemas/Id"
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        payload:
+          $ref: "#/components/schemas/SosCancellation"
     DistanceSyncItem:
       type: object
       additionalProperties: false

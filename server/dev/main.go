@@ -1,4 +1,4 @@
-// Command dev runs the server for development: local defaults, a demo fleet and recorded mail.
+// Command dev runs the server for development: local defaults, a demo fleet and recorded mail and pushes.
 package main
 
 import (
@@ -65,13 +65,15 @@ func run(shouldReset bool) (err error) {
 		return err
 	}
 	defer func() { err = errors.Join(err, server.Close()) }()
+	pushes := &pushRecorder{Gateway: server.Push}
+	server.Push = pushes
 	if err := database.Migrate(ctx, server.DB); err != nil {
 		return err
 	}
 	if err := demo.SeedOnce(ctx, server, clock, time.Now()); err != nil {
 		return err
 	}
-	addDevelopmentRoutes(server, mailbox)
+	addDevelopmentRoutes(server, mailbox, pushes)
 
 	fmt.Printf("API: http://%s\nDemo logins, with the password %q:\n", settings.ListenAddress, demo.Password)
 	for _, login := range demo.ListLogins() {

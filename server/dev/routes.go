@@ -12,9 +12,10 @@ import (
 )
 
 // addDevelopmentRoutes serves the preview panel's data ahead of the API, which refuses undeclared routes.
-func addDevelopmentRoutes(server *app.App, mailbox *mailtest.Recorder) {
+func addDevelopmentRoutes(server *app.App, mailbox *mailtest.Recorder, pushes *pushRecorder) {
 	bodiesByPath := map[string]func() any{
 		"/dev/logins": func() any { return demo.ListLogins() },
+		"/dev/pushes": func() any { return pushes.listPushes() },
 		"/dev/mail":   func() any { return mailbox.ListMessages() },
 	}
 	serveAPI := server.HTTP.Handler()

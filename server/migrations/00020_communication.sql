@@ -47,13 +47,13 @@ CREATE TABLE notifications (
     screen text NOT NULL,
     params jsonb NOT NULL,
     created_at timestamptz NOT NULL,
-    read_at timestamptz,
-    UNIQUE (group_key, user_id)
+    read_at timestamptz
 );
 CREATE INDEX notifications_user_idx ON notifications (user_id, created_at, id);
 CREATE INDEX notifications_unread_idx ON notifications (user_id, created_at) WHERE read_at IS NULL;
 CREATE INDEX notifications_subject_idx ON notifications (subject_id) WHERE subject_id IS NOT NULL;
 CREATE INDEX notifications_created_at_idx ON notifications (created_at);
+CREATE INDEX notifications_group_idx ON notifications (group_key) WHERE read_at IS NULL;
 
 CREATE TABLE notification_preferences (
     user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,

@@ -44,7 +44,10 @@ func (server *Server) NewHTTPApp() (*fiber.App, error) {
 		ErrorHandler:                 server.handleError,
 	})
 	server.allowLargeUploads(app)
-	app.Use(requestid.New(), recover.New(), setDeadline, guard.findRoute, guard.newRateLimiter(), guard.authorize, guard.validate)
+	app.Use(requestid.New(), server.logRequest, recover.New(), setDeadline)
+	// OpenAPI cannot declare a WebSocket, so this route precedes the guard and authenticates itself.
+	app.Get("/socket", server.authenticateHandshake, server.newSocketHandler())
+	app.Use(guard.findRoute, guard.newRateLimiter(), guard.authorize, guard.validate)
 	contract.RegisterHandlers(app, contract.NewStrictHandler(server, nil))
 	return app, nil
 }

@@ -16,7 +16,9 @@ import (
 	"dutyline/server/internal/database"
 	"dutyline/server/internal/jobs"
 	"dutyline/server/internal/mail"
+	"dutyline/server/internal/notification"
 	"dutyline/server/internal/platform"
+	"dutyline/server/internal/push"
 	"dutyline/server/internal/realtime"
 	"dutyline/server/internal/storage"
 )
@@ -55,18 +57,22 @@ func New(options Options) (*App, error) {
 		return nil, err
 	}
 	redisClient := redis.NewClient(redisOptions)
+	hub := realtime.StartHub(redisClient, settings.RedisNamespace, options.Logger)
 	app := &App{Dependencies: &platform.Dependencies{
 		Config:   settings,
 		DB:       db,
 		Redis:    redisClient,
 		Jobs:     jobs.NewQueue(redisClient, settings.RedisNamespace, options.Logger),
-		Realtime: &realtime.Hub{},
+		Realtime: hub,
+		Push:     push.SocketGateway{Hub: hub},
 		Storage:  store,
 		Logger:   options.Logger,
 		Now:      options.Now,
 	}}
 	server := api.NewServer(app.Dependencies)
-	app.JobDefinitions = append(server.ListJobs(), mail.NewDeliveryJob(db, options.MailSender))
+	app.JobDefinitions = append(server.ListJobs(),
+		notification.Service{Dependencies: app.Dependencies}.NewExpiryJob(),
+		mail.NewDeliveryJob(db, options.MailSender))
 	if app.HTTP, err = server.NewHTTPApp(); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
@@ -97,7 +103,8 @@ func (app *App) Serve(ctx context.Context) error {
 	}
 }
 
-// Close releases the connections to PostgreSQL and Redis.
+// Close closes the sockets, and releases the connections to PostgreSQL and Redis.
 func (app *App) Close() error {
+	app.Realtime.Close()
 	return errors.Join(app.Redis.Close(), database.Close(app.DB))
 }

@@ -10,6 +10,7 @@ import (
 
 	"dutyline/server/internal/config"
 	"dutyline/server/internal/jobs"
+	"dutyline/server/internal/push"
 	"dutyline/server/internal/realtime"
 	"dutyline/server/internal/storage"
 )
@@ -21,6 +22,7 @@ type Dependencies struct {
 	Redis    *redis.Client
 	Jobs     *jobs.Queue
 	Realtime *realtime.Hub
+	Push     push.Gateway
 	Storage  storage.Store
 	Logger   *slog.Logger
 	Now      func() time.Time

@@ -3,7 +3,11 @@ export const addTagTypes = [
   "Users",
   "InviteCode",
   "Logbook",
+  "Messages",
+  "Notifications",
+  "NotificationPreferences",
   "Routes",
+  "Sos",
   "Overview",
   "Vehicles",
 ] as const;
@@ -139,6 +143,110 @@ const injectedRtkApi = api
         }),
         providesTags: ["Logbook"],
       }),
+      listConversations: build.query<
+        ListConversationsApiResponse,
+        ListConversationsApiArg
+      >({
+        query: () => ({ url: `/conversations` }),
+        providesTags: ["Messages"],
+      }),
+      getConversation: build.query<
+        GetConversationApiResponse,
+        GetConversationApiArg
+      >({
+        query: (queryArg) => ({ url: `/conversations/${queryArg}` }),
+        providesTags: ["Messages"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${queryArg.driverId}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Messages"],
+      }),
+      markConversationRead: build.mutation<
+        MarkConversationReadApiResponse,
+        MarkConversationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${queryArg.driverId}/read`,
+          method: "POST",
+          body: queryArg.readReceiptRequest,
+        }),
+        invalidatesTags: ["Messages", "Notifications"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${queryArg}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Notifications"],
+      }),
+      markInboxRead: build.mutation<
+        MarkInboxReadApiResponse,
+        MarkInboxReadApiArg
+      >({
+        query: () => ({ url: `/inbox/read`, method: "POST" }),
+        invalidatesTags: ["Notifications"],
+      }),
+      getUnreadCounts: build.query<
+        GetUnreadCountsApiResponse,
+        GetUnreadCountsApiArg
+      >({
+        query: () => ({ url: `/unread-counts` }),
+        providesTags: ["Messages", "Notifications"],
+      }),
+      listMissedPushes: build.query<
+        ListMissedPushesApiResponse,
+        ListMissedPushesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/missed-pushes`,
+          params: {
+            since: queryArg,
+          },
+        }),
+        providesTags: [],
+      }),
+      getNotificationPreferences: build.query<
+        GetNotificationPreferencesApiResponse,
+        GetNotificationPreferencesApiArg
+      >({
+        query: () => ({ url: `/notification-preferences` }),
+        providesTags: ["NotificationPreferences"],
+      }),
+      updateNotificationPreferences: build.mutation<
+        UpdateNotificationPreferencesApiResponse,
+        UpdateNotificationPreferencesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notification-preferences`,
+          method: "PUT",
+          body: queryArg,
+        }),
+        invalidatesTags: ["NotificationPreferences"],
+      }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/ready` }),
+        providesTags: [],
+      }),
       listOwnRoutes: build.query<ListOwnRoutesApiResponse, ListOwnRoutesApiArg>(
         {
           query: () => ({ url: `/me/routes` }),
@@ -220,6 +328,32 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["Routes"],
+      }),
+      listSosFlags: build.query<ListSosFlagsApiResponse, ListSosFlagsApiArg>({
+        query: (queryArg) => ({
+          url: `/sos-flags`,
+          params: {
+            cursor: queryArg,
+          },
+        }),
+        providesTags: ["Sos"],
+      }),
+      listOpenSosFlags: build.query<
+        ListOpenSosFlagsApiResponse,
+        ListOpenSosFlagsApiArg
+      >({
+        query: () => ({ url: `/open-sos-flags` }),
+        providesTags: ["Sos"],
+      }),
+      acknowledgeSosFlag: build.mutation<
+        AcknowledgeSosFlagApiResponse,
+        AcknowledgeSosFlagApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sos-flags/${queryArg}/acknowledgement`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Sos", "Notifications", "Overview"],
       }),
       syncRecords: build.mutation<SyncRecordsApiResponse, SyncRecordsApiArg>({
         query: (queryArg) => ({ url: `/sync`, method: "POST", body: queryArg }),
@@ -316,6 +450,45 @@ export type ListViolationDaysApiArg = {
   from: LogDate;
   to: LogDate;
 };
+export type ListConversationsApiResponse =
+  /** status 200 One for each active driver, and for each other user with messages */ Conversation[];
+export type ListConversationsApiArg = void;
+export type GetConversationApiResponse =
+  /** status 200 The conversation */ Conversation;
+export type GetConversationApiArg = Id;
+export type ListMessagesApiResponse = /** status 200 One page */ MessagePage;
+export type ListMessagesApiArg = {
+  driverId: Id;
+  /** The `nextCursor` of the previous page */
+  cursor?: string;
+};
+export type MarkConversationReadApiResponse = unknown;
+export type MarkConversationReadApiArg = {
+  driverId: Id;
+  readReceiptRequest: ReadReceiptRequest;
+};
+export type ListNotificationsApiResponse = /** status 200 One page */ InboxPage;
+export type ListNotificationsApiArg =
+  /** The `nextCursor` of the previous page */ string | undefined;
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = Id;
+export type MarkInboxReadApiResponse = unknown;
+export type MarkInboxReadApiArg = void;
+export type GetUnreadCountsApiResponse =
+  /** status 200 The counts */ UnreadCounts;
+export type GetUnreadCountsApiArg = void;
+export type ListMissedPushesApiResponse =
+  /** status 200 At most the latest 10, oldest first */ PushMessage[];
+export type ListMissedPushesApiArg = Timestamp;
+export type GetNotificationPreferencesApiResponse =
+  /** status 200 The choices */ NotificationPreferences;
+export type GetNotificationPreferencesApiArg = void;
+export type UpdateNotificationPreferencesApiResponse =
+  /** status 200 The saved choices */ NotificationPreferences;
+export type UpdateNotificationPreferencesApiArg = NotificationPreferences;
+export type GetReadinessApiResponse =
+  /** status 200 The replica can serve requests */ Readiness;
+export type GetReadinessApiArg = void;
 export type ListOwnRoutesApiResponse = /** status 200 The routes */ Route[];
 export type ListOwnRoutesApiArg = void;
 export type ListRoutesApiResponse = /** status 200 One page */ RoutePage;
@@ -345,6 +518,13 @@ export type CreateSavedStopApiResponse =
 export type CreateSavedStopApiArg = StopRequest;
 export type DeleteSavedStopApiResponse = unknown;
 export type DeleteSavedStopApiArg = Id;
+export type ListSosFlagsApiResponse = /** status 200 One page */ SosFlagPage;
+export type ListSosFlagsApiArg =
+  /** The `nextCursor` of the previous page */ string | undefined;
+export type ListOpenSosFlagsApiResponse = /** status 200 The flags */ SosFlag[];
+export type ListOpenSosFlagsApiArg = void;
+export type AcknowledgeSosFlagApiResponse = /** status 200 The flag */ SosFlag;
+export type AcknowledgeSosFlagApiArg = Id;
 export type SyncRecordsApiResponse =
   /** status 200 One result for each item, in request order */ SyncResponse;
 export type SyncRecordsApiArg = SyncRequest;
@@ -552,6 +732,20 @@ export type PriorHoursSyncItem = {
   occurredAt: Timestamp;
   payload: PriorHours;
 };
+export type MessageText = string;
+export type MessagePayload = {
+  driverId: Id;
+  text?: MessageText;
+  photoId?: Id;
+};
+export type MessageSyncItem = {
+  id: Id;
+  kind: "message";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: MessagePayload;
+};
 export type RouteStart = {
   routeId: Id;
 };
@@ -576,6 +770,31 @@ export type StopArrivalSyncItem = {
   occurredAt: Timestamp;
   payload: StopArrival;
 };
+export type SosFlagPayload = {
+  vehicleId?: Id;
+  lat?: Latitude;
+  lon?: Longitude;
+  locationName?: Name;
+};
+export type SosFlagSyncItem = {
+  id: Id;
+  kind: "sosFlag";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: SosFlagPayload;
+};
+export type SosCancellation = {
+  sosId: Id;
+};
+export type SosCancellationSyncItem = {
+  id: Id;
+  kind: "sosCancellation";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: SosCancellation;
+};
 export type DailyDistance = {
   date: LogDate;
   distanceKm: number;
@@ -595,8 +814,11 @@ export type SyncItem =
   | DutyEventSyncItem
   | VehicleSelectionSyncItem
   | PriorHoursSyncItem
+  | MessageSyncItem
   | RouteStartSyncItem
   | StopArrivalSyncItem
+  | SosFlagSyncItem
+  | SosCancellationSyncItem
   | DistanceSyncItem;
 export type DriverLog = {
   driver: User;
@@ -606,6 +828,78 @@ export type ViolationType = "drive11" | "window14" | "break30" | "cycle";
 export type ViolationDay = {
   date: LogDate;
   violations: ViolationType[];
+};
+export type Message = {
+  id: Id;
+  driverId: Id;
+  senderId?: Id;
+  senderName?: string;
+  isFromDriver: boolean;
+  text: string;
+  photoId?: Id;
+  occurredAt: Timestamp;
+  createdAt: Timestamp;
+  readAt?: Timestamp;
+};
+export type Conversation = {
+  driverId: Id;
+  driverName: string;
+  isActiveDriver: boolean;
+  dutyStatus: DutyStatus;
+  unreadCount: number;
+  lastMessage?: Message;
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor?: string;
+};
+export type ReadReceiptRequest = {
+  messageId: Id;
+};
+export type NotificationCategory =
+  "message" | "sos" | "work" | "safety" | "reward" | "fleet";
+export type InboxEntry = {
+  id: Id;
+  category: NotificationCategory;
+  title: string;
+  body: string;
+  /** A route name of the app */
+  screen: string;
+  params: {
+    [key: string]: string;
+  };
+  createdAt: Timestamp;
+  readAt?: Timestamp;
+};
+export type InboxPage = {
+  items: InboxEntry[];
+  nextCursor?: string;
+};
+export type UnreadCounts = {
+  messageCount: number;
+  notificationCount: number;
+};
+export type PushData = {
+  notificationId: Id;
+  category: NotificationCategory;
+  screen: string;
+  params: {
+    [key: string]: string;
+  };
+  createdAt: Timestamp;
+};
+export type PushMessage = {
+  title: string;
+  body: string;
+  data: PushData;
+};
+export type OptionalNotificationCategory =
+  "message" | "work" | "safety" | "reward" | "fleet";
+export type NotificationPreferences = {
+  mutedCategories: OptionalNotificationCategory[];
+};
+export type Readiness = {
+  isRedisReachable: boolean;
 };
 export type RouteStatus = "assigned" | "active" | "done";
 export type RouteStop = {
@@ -680,6 +974,26 @@ export type SavedStop = {
   lon: Longitude;
   dwellMinutes: number;
 };
+export type SosStatus = "sent" | "cancelled" | "acknowledged";
+export type SosFlag = {
+  id: Id;
+  driverId: Id;
+  driverName: string;
+  unitNo?: string;
+  lat?: Latitude;
+  lon?: Longitude;
+  locationName?: string;
+  status: SosStatus;
+  occurredAt: Timestamp;
+  receivedAt: Timestamp;
+  acknowledgedBy?: Id;
+  acknowledgedByName?: string;
+  acknowledgedAt?: Timestamp;
+};
+export type SosFlagPage = {
+  items: SosFlag[];
+  nextCursor?: string;
+};
 export type SyncOutcome = "accepted" | "duplicate" | "rejected";
 export type SyncResult = {
   id: string;
@@ -731,6 +1045,18 @@ export const {
   useGetHealthQuery,
   useGetDriverLogQuery,
   useListViolationDaysQuery,
+  useListConversationsQuery,
+  useGetConversationQuery,
+  useListMessagesQuery,
+  useMarkConversationReadMutation,
+  useListNotificationsQuery,
+  useMarkNotificationReadMutation,
+  useMarkInboxReadMutation,
+  useGetUnreadCountsQuery,
+  useListMissedPushesQuery,
+  useGetNotificationPreferencesQuery,
+  useUpdateNotificationPreferencesMutation,
+  useGetReadinessQuery,
   useListOwnRoutesQuery,
   useListRoutesQuery,
   useAssignRouteMutation,
@@ -741,6 +1067,9 @@ export const {
   useListSavedStopsQuery,
   useCreateSavedStopMutation,
   useDeleteSavedStopMutation,
+  useListSosFlagsQuery,
+  useListOpenSosFlagsQuery,
+  useAcknowledgeSosFlagMutation,
   useSyncRecordsMutation,
   useReportPositionMutation,
   useListVehiclesQuery,
