@@ -130,6 +130,26 @@ const injectedRtkApi = api
         }),
         providesTags: ["Logbook"],
       }),
+      uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
+        query: (queryArg) => ({
+          url: `/files`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            fileId: queryArg.fileId,
+          },
+        }),
+        invalidatesTags: [],
+      }),
+      downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
+        query: (queryArg) => ({
+          url: `/files/${queryArg.fileId}`,
+          headers: {
+            Range: queryArg.range,
+          },
+        }),
+        providesTags: [],
+      }),
       listViolationDays: build.query<
         ListViolationDaysApiResponse,
         ListViolationDaysApiArg
@@ -442,6 +462,21 @@ export type GetDriverLogApiArg = {
   driverId: Id;
   from: LogDate;
   to: LogDate;
+};
+export type UploadFileApiResponse =
+  /** status 200 The stored file */ StoredFile;
+export type UploadFileApiArg = {
+  fileId: Id;
+  body: {
+    file: Blob;
+  };
+};
+export type DownloadFileApiResponse =
+  | /** status 200 The content */ Blob
+  | /** status 206 The requested range of the content */ Blob;
+export type DownloadFileApiArg = {
+  fileId: Id;
+  range?: string;
 };
 export type ListViolationDaysApiResponse =
   /** status 200 The log days, oldest first */ ViolationDay[];
@@ -824,6 +859,11 @@ export type DriverLog = {
   driver: User;
   items: SyncItem[];
 };
+export type StoredFile = {
+  id: Id;
+  mimeType: string;
+  sizeBytes: number;
+};
 export type ViolationType = "drive11" | "window14" | "break30" | "cycle";
 export type ViolationDay = {
   date: LogDate;
@@ -1044,6 +1084,8 @@ export const {
   useUpdateMembershipMutation,
   useGetHealthQuery,
   useGetDriverLogQuery,
+  useUploadFileMutation,
+  useDownloadFileQuery,
   useListViolationDaysQuery,
   useListConversationsQuery,
   useGetConversationQuery,

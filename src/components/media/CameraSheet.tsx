@@ -1,8 +1,57 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useUserServices } from '../../hooks/useServices';
+import type { CameraHandle } from '../../native/types/media';
+import { storePhoto } from '../../services/files/localFiles';
+import { darkTheme, radii, spacing } from '../../theme/tokens';
+import { Touchable } from '../Touchable';
+import { CameraDialog } from './CameraDialog';
+import { useDialogSave } from './useDialogSave';
 
 type Props = { title: string; onCaptured(fileId: string): void; onClose(): void };
 
-/** Takes one photo while it is mounted. */
-export function CameraSheet(_props: Props): ReactNode {
-  return null; // UNIMPLEMENTED
+/** Takes one photo while it is mounted. Unmount it in `onCaptured`. */
+export function CameraSheet({ title, onCaptured, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const services = useUserServices();
+  const cameraRef = useRef<CameraHandle>(null);
+  const { isSaving, error, save } = useDialogSave();
+
+  const capturePhoto = async (): Promise<void> => {
+    services.native.playHaptic('selection');
+    onCaptured(await storePhoto(services, await cameraRef.current!.takePhoto()));
+  };
+  const renderShutter = (isReady: boolean): ReactNode => (
+    <Touchable
+      accessibilityLabel={t('media.camera.capture')}
+      disabled={!isReady || isSaving}
+      onPress={() => save(capturePhoto)}
+      style={[styles.shutter, (!isReady || isSaving) && styles.disabled]}
+    >
+      <View style={styles.shutterCenter} />
+    </Touchable>
+  );
+  return (
+    <CameraDialog
+      title={title}
+      cameraRef={cameraRef}
+      error={error}
+      renderControl={renderShutter}
+      onClose={onClose}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  shutter: {
+    width: 76,
+    height: 76,
+    padding: spacing.xs,
+    borderWidth: 4,
+    borderRadius: radii.pill,
+    borderColor: darkTheme.colors.onHero,
+  },
+  shutterCenter: { flex: 1, borderRadius: radii.pill, backgroundColor: darkTheme.colors.onHero },
+  disabled: { opacity: 0.4 },
+});
