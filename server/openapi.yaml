@@ -303,6 +303,137 @@ paths:
                 $ref: "#/components/schemas/DriverLog"
         default:
           $ref: "#/components/responses/Error"
+  /dvirs:
+    get:
+      operationId: listDvirs
+      summary: List inspection reports, newest first. A driver gets their own.
+      tags:
+        - Inspections
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - name: driverId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: vehicleId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of reports
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DvirPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /dvirs/{dvirId}:
+    get:
+      operationId: getDvir
+      summary: Read an inspection report
+      tags:
+        - Inspections
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - name: dvirId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: The report
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Dvir"
+        default:
+          $ref: "#/components/responses/Error"
+  /defects:
+    get:
+      operationId: listDefects
+      summary: List the fleet's open or resolved defects, newest first
+      tags:
+        - Defects
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: resolved
+          in: query
+          required: true
+          example: false
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of defects
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DefectPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /defects/{defectId}/resolution:
+    post:
+      operationId: resolveDefect
+      summary: Certify that a defect is repaired, or needs no repair
+      description: A second resolution of the same defect gives 409 `defect_resolved`.
+      tags:
+        - Defects
+        - Inspections
+        - Vehicles
+        - Overview
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: defectId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DefectResolutionRequest"
+            example:
+              outcome: repaired
+      responses:
+        "204":
+          description: The defect is resolved
+        default:
+          $ref: "#/components/responses/Error"
+  /fleet/condition:
+    get:
+      operationId: getFleetCondition
+      summary: Read what a phone needs to inspect any vehicle of the fleet offline
+      tags:
+        - Defects
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      responses:
+        "200":
+          description: The fleet's condition
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FleetCondition"
+        default:
+          $ref: "#/components/responses/Error"
   /files:
     post:
       operationId: uploadFile
@@ -991,6 +1122,227 @@ paths:
                 $ref: "#/components/schemas/SyncResponse"
         default:
           $ref: "#/components/responses/Error"
+  /forms:
+    get:
+      operationId: listForms
+      summary: List the fleet's forms by name
+      tags:
+        - Forms
+      security:
+        - bearerAuth:
+            - manager
+      responses:
+        "200":
+          description: The forms
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Form"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createForm
+      summary: Add a form
+      tags:
+        - Forms
+      security:
+        - bearerAuth:
+            - manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FormRequest"
+      responses:
+        "200":
+          description: The saved form
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Form"
+        default:
+          $ref: "#/components/responses/Error"
+  /forms/{formId}:
+    put:
+      operationId: updateForm
+      summary: Replace a form. Assigned tasks keep their copy.
+      tags:
+        - Forms
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: formId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FormRequest"
+            example:
+              name: Delivery
+              tiles:
+                - id: seal
+                  kind: scan
+                  label: Scan the seal
+                  required: true
+      responses:
+        "200":
+          description: The saved form
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Form"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteForm
+      summary: Delete a form. Assigned tasks keep their copy.
+      tags:
+        - Forms
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: formId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "204":
+          description: The form is deleted
+        default:
+          $ref: "#/components/responses/Error"
+  /tasks:
+    get:
+      operationId: listTasks
+      summary: List the fleet's open or completed tasks, newest first
+      tags:
+        - Tasks
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: completed
+          in: query
+          required: true
+          example: false
+          schema:
+            type: boolean
+        - name: driverId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of tasks
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TaskPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: assignTask
+      summary: Give each driver a task with a copy of a form
+      tags:
+        - Tasks
+        - Overview
+      security:
+        - bearerAuth:
+            - manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TaskAssignmentRequest"
+      responses:
+        "200":
+          description: The new tasks
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Task"
+        default:
+          $ref: "#/components/responses/Error"
+  /tasks/{taskId}:
+    get:
+      operationId: getTask
+      summary: Read a task and its answers
+      tags:
+        - Tasks
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: taskId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: The task
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Task"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: cancelTask
+      summary: Cancel an open task
+      description: A completed task gives 409 `task_completed`. Answers that a phone sends later are still
+        stored.
+      tags:
+        - Tasks
+        - Overview
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: taskId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "204":
+          description: The task is cancelled
+        default:
+          $ref: "#/components/responses/Error"
+  /me/tasks:
+    get:
+      operationId: listOwnTasks
+      summary: List the caller's open tasks, and their latest 50 completed ones
+      tags:
+        - Tasks
+      security:
+        - bearerAuth:
+            - driver
+      responses:
+        "200":
+          description: The tasks
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Task"
+        default:
+          $ref: "#/components/responses/Error"
   /me/position:
     put:
       operationId: reportPosition
@@ -1450,6 +1802,266 @@ components:
           $ref: "#/components/schemas/Note"
         editReason:
           $ref: "#/components/schemas/Note"
+    DvirType:
+      type: string
+      enum:
+        - pre
+        - post
+    DvirItemCode:
+      type: string
+      enum:
+        - brakes
+        - tyres
+        - lights
+        - coupling
+        - mirrors
+        - horn
+        - wipers
+        - fluids
+        - parkingBrake
+        - steering
+        - wheels
+        - emergencyEquipment
+    DefectOutcome:
+      type: string
+      enum:
+        - repaired
+        - noRepairNeeded
+    DefectReport:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - note
+        - unsafe
+        - photoFileIds
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        note:
+          $ref: "#/components/schemas/Note"
+        unsafe:
+          type: boolean
+        photoFileIds:
+          type: array
+          maxItems: 3
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/Id"
+    DvirItem:
+      type: object
+      description: An item has a defect if and only if it has not passed.
+      additionalProperties: false
+      required:
+        - code
+        - passed
+      properties:
+        code:
+          $ref: "#/components/schemas/DvirItemCode"
+        passed:
+          type: boolean
+        defect:
+          $ref: "#/components/schemas/DefectReport"
+    DvirReport:
+      type: object
+      description: A signed report with one item per code. The sync item's `occurredAt` is the time of signing.
+      additionalProperties: false
+      required:
+        - vehicleId
+        - type
+        - odometerKm
+        - items
+        - signatureFileId
+        - acknowledgedDefectIds
+      properties:
+        vehicleId:
+          $ref: "#/components/schemas/Id"
+        type:
+          $ref: "#/components/schemas/DvirType"
+        odometerKm:
+          type: integer
+          minimum: 0
+          maximum: 3000000
+        items:
+          type: array
+          minItems: 12
+          maxItems: 12
+          items:
+            $ref: "#/components/schemas/DvirItem"
+        signatureFileId:
+          $ref: "#/components/schemas/Id"
+        acknowledgedDefectIds:
+          type: array
+          description: The earlier defects that the driver reviewed before a pre-trip inspection
+          maxItems: 1000
+          items:
+            $ref: "#/components/schemas/Id"
+    Dvir:
+      type: object
+      description: A stored report. Every item without a defect has passed.
+      required:
+        - id
+        - driverId
+        - driverName
+        - vehicleId
+        - unitNo
+        - type
+        - odometerKm
+        - unsafe
+        - signatureFileId
+        - signedAt
+        - acknowledgedDefectIds
+        - defects
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        driverId:
+          $ref: "#/components/schemas/Id"
+        driverName:
+          type: string
+        vehicleId:
+          $ref: "#/components/schemas/Id"
+        unitNo:
+          type: string
+        type:
+          $ref: "#/components/schemas/DvirType"
+        odometerKm:
+          type: integer
+        unsafe:
+          type: boolean
+        signatureFileId:
+          $ref: "#/components/schemas/Id"
+        signedAt:
+          $ref: "#/components/schemas/Timestamp"
+        acknowledgedDefectIds:
+          type: array
+          items:
+            $ref: "#/components/schemas/Id"
+        defects:
+          type: array
+          items:
+            $ref: "#/components/schemas/Defect"
+    DvirPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Dvir"
+        nextCursor:
+          type: string
+    Defect:
+      type: object
+      required:
+        - id
+        - vehicleId
+        - unitNo
+        - code
+        - note
+        - unsafe
+        - photoFileIds
+        - reportedAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        dvirId:
+          $ref: "#/components/schemas/Id"
+        vehicleId:
+          $ref: "#/components/schemas/Id"
+        unitNo:
+          type: string
+        code:
+          $ref: "#/components/schemas/DvirItemCode"
+        note:
+          type: string
+        unsafe:
+          type: boolean
+        photoFileIds:
+          type: array
+          items:
+            $ref: "#/components/schemas/Id"
+        reportedAt:
+          $ref: "#/components/schemas/Timestamp"
+        reporterName:
+          type: string
+          description: Absent once the driver's records are purged
+        resolution:
+          $ref: "#/components/schemas/DefectResolution"
+    DefectResolution:
+      type: object
+      required:
+        - outcome
+        - resolvedAt
+      properties:
+        outcome:
+          $ref: "#/components/schemas/DefectOutcome"
+        note:
+          type: string
+        resolvedAt:
+          $ref: "#/components/schemas/Timestamp"
+        resolverName:
+          type: string
+    DefectResolutionRequest:
+      type: object
+      description: The outcome `noRepairNeeded` requires a note.
+      additionalProperties: false
+      required:
+        - outcome
+      properties:
+        outcome:
+          $ref: "#/components/schemas/DefectOutcome"
+        note:
+          $ref: "#/components/schemas/Note"
+    DefectPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Defect"
+        nextCursor:
+          type: string
+    OdometerReading:
+      type: object
+      required:
+        - vehicleId
+        - odometerKm
+        - signedAt
+      properties:
+        vehicleId:
+          $ref: "#/components/schemas/Id"
+        odometerKm:
+          type: integer
+        signedAt:
+          $ref: "#/components/schemas/Timestamp"
+    FleetCondition:
+      type: object
+      required:
+        - defects
+        - odometerReadings
+        - ownResolutions
+      properties:
+        defects:
+          type: array
+          description: Open defects, and resolved ones that no pre-trip report has acknowledged since. A
+            driver gets another user's defect without `dvirId`, `reporterName` or photos.
+          items:
+            $ref: "#/components/schemas/Defect"
+        odometerReadings:
+          type: array
+          description: The reading of each vehicle's latest report
+          items:
+            $ref: "#/components/schemas/OdometerReading"
+        ownResolutions:
+          type: object
+          description: The resolutions of the caller's latest 500 resolved defects, by defect ID. A phone
+            treats any other defect that it holds as open.
+          additionalProperties:
+            $ref: "#/components/schemas/DefectResolution"
     StoredFile:
       type: object
       required:
@@ -2302,6 +2914,7 @@ components:
         - $ref: "#/components/schemas/CertificationSyncItem"
         - $ref: "#/components/schemas/LogDayDetailsSyncItem"
         - $ref: "#/components/schemas/DutyNoteSyncItem"
+        - $ref: "#/components/schemas/DvirSyncItem"
         - $ref: "#/components/schemas/DutyEventSyncItem"
         - $ref: "#/components/schemas/VehicleSelectionSyncItem"
         - $ref: "#/components/schemas/PriorHoursSyncItem"
@@ -2310,7 +2923,200 @@ components:
         - $ref: "#/components/schemas/StopArrivalSyncItem"
         - $ref: "#/components/schemas/SosFlagSyncItem"
         - $ref: "#/components/schemas/SosCancellationSyncItem"
+        - $ref: "#/components/schemas/TaskProgressSyncItem"
+        - $ref: "#/components/schemas/TaskCompletionSyncItem"
         - $ref: "#/components/schemas/DistanceSyncItem"
+    FormTileKind:
+      type: string
+      enum:
+        - text
+        - number
+        - photo
+        - signature
+        - scan
+        - check
+    FormTileKey:
+      type: string
+      pattern: ^[\w-]{1,40}$
+    FormTile:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - label
+        - required
+      properties:
+        id:
+          $ref: "#/components/schemas/FormTileKey"
+        kind:
+          $ref: "#/components/schemas/FormTileKind"
+        label:
+          $ref: "#/components/schemas/Name"
+        required:
+          type: boolean
+    FormRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - tiles
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        tiles:
+          type: array
+          minItems: 1
+          maxItems: 30
+          items:
+            $ref: "#/components/schemas/FormTile"
+    Form:
+      type: object
+      required:
+        - id
+        - name
+        - tiles
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        tiles:
+          type: array
+          items:
+            $ref: "#/components/schemas/FormTile"
+    TaskAssignmentRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - formId
+        - title
+        - driverIds
+      properties:
+        formId:
+          $ref: "#/components/schemas/Id"
+        title:
+          $ref: "#/components/schemas/Name"
+        driverIds:
+          type: array
+          minItems: 1
+          maxItems: 2000
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/Id"
+        dueAt:
+          $ref: "#/components/schemas/Timestamp"
+    TaskStatus:
+      type: string
+      enum:
+        - open
+        - inProgress
+        - done
+    TaskAnswer:
+      type: object
+      description: "Exactly one value, by the tile's kind: `text` (text, scan), `number`, `fileIds` (up to
+        three photos, or one signature) or `checked`."
+      additionalProperties: false
+      required:
+        - tileId
+      properties:
+        tileId:
+          $ref: "#/components/schemas/FormTileKey"
+        text:
+          $ref: "#/components/schemas/Note"
+        number:
+          type: number
+          format: double
+          minimum: -1000000000
+          maximum: 1000000000
+        fileIds:
+          type: array
+          minItems: 1
+          maxItems: 3
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/Id"
+        checked:
+          type: boolean
+    TaskProgress:
+      type: object
+      additionalProperties: false
+      required:
+        - taskId
+        - completedTileCount
+      properties:
+        taskId:
+          $ref: "#/components/schemas/Id"
+        completedTileCount:
+          type: integer
+          minimum: 1
+          maximum: 30
+    TaskCompletion:
+      type: object
+      additionalProperties: false
+      required:
+        - taskId
+        - answers
+      properties:
+        taskId:
+          $ref: "#/components/schemas/Id"
+        answers:
+          type: array
+          maxItems: 30
+          items:
+            $ref: "#/components/schemas/TaskAnswer"
+    Task:
+      type: object
+      required:
+        - id
+        - driverId
+        - driverName
+        - title
+        - status
+        - tiles
+        - completedTileCount
+        - answers
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        driverId:
+          $ref: "#/components/schemas/Id"
+        driverName:
+          type: string
+        formId:
+          $ref: "#/components/schemas/Id"
+        title:
+          type: string
+        status:
+          $ref: "#/components/schemas/TaskStatus"
+        tiles:
+          type: array
+          items:
+            $ref: "#/components/schemas/FormTile"
+        completedTileCount:
+          type: integer
+        answers:
+          type: array
+          items:
+            $ref: "#/components/schemas/TaskAnswer"
+        dueAt:
+          $ref: "#/components/schemas/Timestamp"
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        completedAt:
+          $ref: "#/components/schemas/Timestamp"
+    TaskPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Task"
+        nextCursor:
+          type: string
     DailyDistance:
       type: object
       description: One phone's running GPS total for a log day. The greatest value holds.
@@ -2459,6 +3265,33 @@ components:
           $ref: "#/components/schemas/Timestamp"
         payload:
           $ref: "#/components/schemas/DutyNote"
+    DvirSyncItem:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - userId
+        - deviceId
+        - occurredAt
+        - payload
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          enum:
+            - dvir
+        userId:
+          $ref: "#/components/schemas/Id"
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        payload:
+          $ref: "#/components/schemas/DvirReport"
     DutyEventSyncItem:
       type: object
       additionalProperties: false
@@ -2675,6 +3508,60 @@ components:
           $ref: "#/components/schemas/Timestamp"
         payload:
           $ref: "#/components/schemas/SosCancellation"
+    TaskProgressSyncItem:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - userId
+        - deviceId
+        - occurredAt
+        - payload
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          enum:
+            - taskProgress
+        userId:
+          $ref: "#/components/schemas/Id"
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        payload:
+          $ref: "#/components/schemas/TaskProgress"
+    TaskCompletionSyncItem:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - userId
+        - deviceId
+        - occurredAt
+        - payload
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          enum:
+            - taskCompletion
+        userId:
+          $ref: "#/components/schemas/Id"
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        payload:
+          $ref: "#/components/schemas/TaskCompletion"
     DistanceSyncItem:
       type: object
       additionalProperties: false

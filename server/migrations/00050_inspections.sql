@@ -4,6 +4,8 @@ CREATE TABLE dvirs (
     fleet_id uuid NOT NULL REFERENCES fleets,
     driver_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     vehicle_id uuid NOT NULL REFERENCES vehicles,
+    -- The driver's sync version at which the report arrived.
+    version bigint NOT NULL DEFAULT 0,
     type text NOT NULL CHECK (type IN ('pre', 'post')),
     odometer_km integer NOT NULL CHECK (odometer_km BETWEEN 0 AND 3000000),
     unsafe boolean NOT NULL,
@@ -12,6 +14,7 @@ CREATE TABLE dvirs (
     signed_at timestamptz NOT NULL
 );
 CREATE INDEX dvirs_driver_idx ON dvirs (driver_id, signed_at, id);
+CREATE INDEX dvirs_version_idx ON dvirs (driver_id, version);
 CREATE INDEX dvirs_vehicle_idx ON dvirs (vehicle_id, signed_at, id);
 CREATE INDEX dvirs_fleet_idx ON dvirs (fleet_id, signed_at, id);
 

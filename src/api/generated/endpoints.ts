@@ -3,13 +3,17 @@ export const addTagTypes = [
   "Users",
   "InviteCode",
   "Logbook",
+  "Inspections",
+  "Defects",
+  "Vehicles",
+  "Overview",
   "Messages",
   "Notifications",
   "NotificationPreferences",
   "Routes",
   "Sos",
-  "Overview",
-  "Vehicles",
+  "Forms",
+  "Tasks",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -129,6 +133,49 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["Logbook"],
+      }),
+      listDvirs: build.query<ListDvirsApiResponse, ListDvirsApiArg>({
+        query: (queryArg) => ({
+          url: `/dvirs`,
+          params: {
+            driverId: queryArg.driverId,
+            vehicleId: queryArg.vehicleId,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Inspections"],
+      }),
+      getDvir: build.query<GetDvirApiResponse, GetDvirApiArg>({
+        query: (queryArg) => ({ url: `/dvirs/${queryArg}` }),
+        providesTags: ["Inspections"],
+      }),
+      listDefects: build.query<ListDefectsApiResponse, ListDefectsApiArg>({
+        query: (queryArg) => ({
+          url: `/defects`,
+          params: {
+            resolved: queryArg.resolved,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Defects"],
+      }),
+      resolveDefect: build.mutation<
+        ResolveDefectApiResponse,
+        ResolveDefectApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/defects/${queryArg.defectId}/resolution`,
+          method: "POST",
+          body: queryArg.defectResolutionRequest,
+        }),
+        invalidatesTags: ["Defects", "Inspections", "Vehicles", "Overview"],
+      }),
+      getFleetCondition: build.query<
+        GetFleetConditionApiResponse,
+        GetFleetConditionApiArg
+      >({
+        query: () => ({ url: `/fleet/condition` }),
+        providesTags: ["Defects"],
       }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
         query: (queryArg) => ({
@@ -379,6 +426,61 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/sync`, method: "POST", body: queryArg }),
         invalidatesTags: [],
       }),
+      listForms: build.query<ListFormsApiResponse, ListFormsApiArg>({
+        query: () => ({ url: `/forms` }),
+        providesTags: ["Forms"],
+      }),
+      createForm: build.mutation<CreateFormApiResponse, CreateFormApiArg>({
+        query: (queryArg) => ({
+          url: `/forms`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Forms"],
+      }),
+      updateForm: build.mutation<UpdateFormApiResponse, UpdateFormApiArg>({
+        query: (queryArg) => ({
+          url: `/forms/${queryArg.formId}`,
+          method: "PUT",
+          body: queryArg.formRequest,
+        }),
+        invalidatesTags: ["Forms"],
+      }),
+      deleteForm: build.mutation<DeleteFormApiResponse, DeleteFormApiArg>({
+        query: (queryArg) => ({ url: `/forms/${queryArg}`, method: "DELETE" }),
+        invalidatesTags: ["Forms"],
+      }),
+      listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks`,
+          params: {
+            completed: queryArg.completed,
+            driverId: queryArg.driverId,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Tasks"],
+      }),
+      assignTask: build.mutation<AssignTaskApiResponse, AssignTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Tasks", "Overview"],
+      }),
+      getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+        query: (queryArg) => ({ url: `/tasks/${queryArg}` }),
+        providesTags: ["Tasks"],
+      }),
+      cancelTask: build.mutation<CancelTaskApiResponse, CancelTaskApiArg>({
+        query: (queryArg) => ({ url: `/tasks/${queryArg}`, method: "DELETE" }),
+        invalidatesTags: ["Tasks", "Overview"],
+      }),
+      listOwnTasks: build.query<ListOwnTasksApiResponse, ListOwnTasksApiArg>({
+        query: () => ({ url: `/me/tasks` }),
+        providesTags: ["Tasks"],
+      }),
       reportPosition: build.mutation<
         ReportPositionApiResponse,
         ReportPositionApiArg
@@ -463,6 +565,31 @@ export type GetDriverLogApiArg = {
   from: LogDate;
   to: LogDate;
 };
+export type ListDvirsApiResponse =
+  /** status 200 One page of reports */ DvirPage;
+export type ListDvirsApiArg = {
+  driverId?: Id;
+  vehicleId?: Id;
+  /** The `nextCursor` of the previous page */
+  cursor?: string;
+};
+export type GetDvirApiResponse = /** status 200 The report */ Dvir;
+export type GetDvirApiArg = Id;
+export type ListDefectsApiResponse =
+  /** status 200 One page of defects */ DefectPage;
+export type ListDefectsApiArg = {
+  resolved: boolean;
+  /** The `nextCursor` of the previous page */
+  cursor?: string;
+};
+export type ResolveDefectApiResponse = unknown;
+export type ResolveDefectApiArg = {
+  defectId: Id;
+  defectResolutionRequest: DefectResolutionRequest;
+};
+export type GetFleetConditionApiResponse =
+  /** status 200 The fleet's condition */ FleetCondition;
+export type GetFleetConditionApiArg = void;
 export type UploadFileApiResponse =
   /** status 200 The stored file */ StoredFile;
 export type UploadFileApiArg = {
@@ -563,6 +690,32 @@ export type AcknowledgeSosFlagApiArg = Id;
 export type SyncRecordsApiResponse =
   /** status 200 One result for each item, in request order */ SyncResponse;
 export type SyncRecordsApiArg = SyncRequest;
+export type ListFormsApiResponse = /** status 200 The forms */ Form[];
+export type ListFormsApiArg = void;
+export type CreateFormApiResponse = /** status 200 The saved form */ Form;
+export type CreateFormApiArg = FormRequest;
+export type UpdateFormApiResponse = /** status 200 The saved form */ Form;
+export type UpdateFormApiArg = {
+  formId: Id;
+  formRequest: FormRequest;
+};
+export type DeleteFormApiResponse = unknown;
+export type DeleteFormApiArg = Id;
+export type ListTasksApiResponse = /** status 200 One page of tasks */ TaskPage;
+export type ListTasksApiArg = {
+  completed: boolean;
+  driverId?: Id;
+  /** The `nextCursor` of the previous page */
+  cursor?: string;
+};
+export type AssignTaskApiResponse = /** status 200 The new tasks */ Task[];
+export type AssignTaskApiArg = TaskAssignmentRequest;
+export type GetTaskApiResponse = /** status 200 The task */ Task;
+export type GetTaskApiArg = Id;
+export type CancelTaskApiResponse = unknown;
+export type CancelTaskApiArg = Id;
+export type ListOwnTasksApiResponse = /** status 200 The tasks */ Task[];
+export type ListOwnTasksApiArg = void;
 export type ReportPositionApiResponse = unknown;
 export type ReportPositionApiArg = PositionReport;
 export type ListVehiclesApiResponse = /** status 200 The vehicles */ Vehicle[];
@@ -715,6 +868,48 @@ export type DutyNoteSyncItem = {
   occurredAt: Timestamp;
   payload: DutyNote;
 };
+export type DvirType = "pre" | "post";
+export type DvirItemCode =
+  | "brakes"
+  | "tyres"
+  | "lights"
+  | "coupling"
+  | "mirrors"
+  | "horn"
+  | "wipers"
+  | "fluids"
+  | "parkingBrake"
+  | "steering"
+  | "wheels"
+  | "emergencyEquipment";
+export type DefectReport = {
+  id: Id;
+  note: Note;
+  unsafe: boolean;
+  photoFileIds: Id[];
+};
+export type DvirItem = {
+  code: DvirItemCode;
+  passed: boolean;
+  defect?: DefectReport;
+};
+export type DvirReport = {
+  vehicleId: Id;
+  type: DvirType;
+  odometerKm: number;
+  items: DvirItem[];
+  signatureFileId: Id;
+  /** The earlier defects that the driver reviewed before a pre-trip inspection */
+  acknowledgedDefectIds: Id[];
+};
+export type DvirSyncItem = {
+  id: Id;
+  kind: "dvir";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: DvirReport;
+};
 export type DutyStatus = "OFF" | "SB" | "D" | "ON";
 export type DutyOrigin = "driver" | "auto" | "edit";
 export type SpecialCategory = "personalConveyance" | "yardMove";
@@ -830,6 +1025,38 @@ export type SosCancellationSyncItem = {
   occurredAt: Timestamp;
   payload: SosCancellation;
 };
+export type TaskProgress = {
+  taskId: Id;
+  completedTileCount: number;
+};
+export type TaskProgressSyncItem = {
+  id: Id;
+  kind: "taskProgress";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: TaskProgress;
+};
+export type FormTileKey = string;
+export type TaskAnswer = {
+  tileId: FormTileKey;
+  text?: Note;
+  number?: number;
+  fileIds?: Id[];
+  checked?: boolean;
+};
+export type TaskCompletion = {
+  taskId: Id;
+  answers: TaskAnswer[];
+};
+export type TaskCompletionSyncItem = {
+  id: Id;
+  kind: "taskCompletion";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: TaskCompletion;
+};
 export type DailyDistance = {
   date: LogDate;
   distanceKm: number;
@@ -846,6 +1073,7 @@ export type SyncItem =
   | CertificationSyncItem
   | LogDayDetailsSyncItem
   | DutyNoteSyncItem
+  | DvirSyncItem
   | DutyEventSyncItem
   | VehicleSelectionSyncItem
   | PriorHoursSyncItem
@@ -854,10 +1082,74 @@ export type SyncItem =
   | StopArrivalSyncItem
   | SosFlagSyncItem
   | SosCancellationSyncItem
+  | TaskProgressSyncItem
+  | TaskCompletionSyncItem
   | DistanceSyncItem;
 export type DriverLog = {
   driver: User;
   items: SyncItem[];
+};
+export type DefectOutcome = "repaired" | "noRepairNeeded";
+export type DefectResolution = {
+  outcome: DefectOutcome;
+  note?: string;
+  resolvedAt: Timestamp;
+  resolverName?: string;
+};
+export type Defect = {
+  id: Id;
+  dvirId?: Id;
+  vehicleId: Id;
+  unitNo: string;
+  code: DvirItemCode;
+  note: string;
+  unsafe: boolean;
+  photoFileIds: Id[];
+  reportedAt: Timestamp;
+  /** Absent once the driver's records are purged */
+  reporterName?: string;
+  resolution?: DefectResolution;
+};
+export type Dvir = {
+  id: Id;
+  driverId: Id;
+  driverName: string;
+  vehicleId: Id;
+  unitNo: string;
+  type: DvirType;
+  odometerKm: number;
+  unsafe: boolean;
+  signatureFileId: Id;
+  signedAt: Timestamp;
+  acknowledgedDefectIds: Id[];
+  defects: Defect[];
+};
+export type DvirPage = {
+  items: Dvir[];
+  nextCursor?: string;
+};
+export type DefectPage = {
+  items: Defect[];
+  nextCursor?: string;
+};
+export type DefectResolutionRequest = {
+  outcome: DefectOutcome;
+  note?: Note;
+};
+export type OdometerReading = {
+  vehicleId: Id;
+  odometerKm: number;
+  signedAt: Timestamp;
+};
+export type FleetCondition = {
+  /** Open defects, and resolved ones that no pre-trip report has acknowledged since. A driver gets another user's defect without `dvirId`, `reporterName` or photos. */
+  defects: Defect[];
+  /** The reading of each vehicle's latest report */
+  odometerReadings: OdometerReading[];
+  /** The resolutions of the caller's latest 500 resolved defects, by defect ID. A phone treats any other defect that it holds as open. */
+  ownResolutions: {
+    [key: string]: DefectResolution;
+  };
 };
 export type StoredFile = {
   id: Id;
@@ -1051,6 +1343,48 @@ export type SyncRequest = {
   cursor: number;
   items: SyncItem[];
 };
+export type FormTileKind =
+  "text" | "number" | "photo" | "signature" | "scan" | "check";
+export type FormTile = {
+  id: FormTileKey;
+  kind: FormTileKind;
+  label: Name;
+  required: boolean;
+};
+export type Form = {
+  id: Id;
+  name: string;
+  tiles: FormTile[];
+};
+export type FormRequest = {
+  name: Name;
+  tiles: FormTile[];
+};
+export type TaskStatus = "open" | "inProgress" | "done";
+export type Task = {
+  id: Id;
+  driverId: Id;
+  driverName: string;
+  formId?: Id;
+  title: string;
+  status: TaskStatus;
+  tiles: FormTile[];
+  completedTileCount: number;
+  answers: TaskAnswer[];
+  dueAt?: Timestamp;
+  createdAt: Timestamp;
+  completedAt?: Timestamp;
+};
+export type TaskPage = {
+  items: Task[];
+  nextCursor?: string;
+};
+export type TaskAssignmentRequest = {
+  formId: Id;
+  title: Name;
+  driverIds: Id[];
+  dueAt?: Timestamp;
+};
 export type PositionReport = {
   lat: Latitude;
   lon: Longitude;
@@ -1084,6 +1418,11 @@ export const {
   useUpdateMembershipMutation,
   useGetHealthQuery,
   useGetDriverLogQuery,
+  useListDvirsQuery,
+  useGetDvirQuery,
+  useListDefectsQuery,
+  useResolveDefectMutation,
+  useGetFleetConditionQuery,
   useUploadFileMutation,
   useDownloadFileQuery,
   useListViolationDaysQuery,
@@ -1113,6 +1452,15 @@ export const {
   useListOpenSosFlagsQuery,
   useAcknowledgeSosFlagMutation,
   useSyncRecordsMutation,
+  useListFormsQuery,
+  useCreateFormMutation,
+  useUpdateFormMutation,
+  useDeleteFormMutation,
+  useListTasksQuery,
+  useAssignTaskMutation,
+  useGetTaskQuery,
+  useCancelTaskMutation,
+  useListOwnTasksQuery,
   useReportPositionMutation,
   useListVehiclesQuery,
   useCreateVehicleMutation,
