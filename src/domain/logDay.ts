@@ -11,7 +11,9 @@ export function getLogDate(instant: UnixSeconds, timezone: string): LogDate {
 }
 
 export function addDays(date: LogDate, dayCount: number): LogDate {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  const midnight = new Date(date);
+  midnight.setUTCDate(midnight.getUTCDate() + dayCount);
+  return midnight.toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Returns the `dayCount` dates that end with `lastDate`, oldest first. */

@@ -21,7 +21,7 @@ func Open(url string, poolSize int, log *slog.Logger) (*gorm.DB, error) {
 	db, err := gorm.Open(postgres.Open(url), &gorm.Config{
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
-		Logger: logger.NewSlogLogger(log, logger.Config{
+		Logger: logger.New(slog.NewLogLogger(log.Handler(), slog.LevelWarn), logger.Config{
 			LogLevel:                  logger.Warn,
 			SlowThreshold:             time.Second,
 			ParameterizedQueries:      true,
