@@ -1,8 +1,10 @@
 import type { Route, RouteStop } from '../../api/generated/endpoints';
 import type { ItemOfKind } from '../records';
-import { toUnixSeconds, type UnixSeconds } from '../time';
+import { MINUTE_SECONDS, toUnixSeconds, type UnixSeconds } from '../time';
 
-export type ArrivalItem = ItemOfKind<'stopArrival'>;
+const RECENT_ARRIVAL_SECONDS = 15 * MINUTE_SECONDS;
+
+type ArrivalItem = ItemOfKind<'stopArrival'>;
 
 /** Returns the arrival or undo that holds for a stop. `arrivals` is ordered oldest first. */
 export function findLatestArrival(
@@ -56,4 +58,14 @@ export function listRoutesUnderWay(routes: Route[], now: UnixSeconds): Route[] {
   return activeRoutes.length > 0
     ? activeRoutes
     : openRoutes.filter(route => toUnixSeconds(route.startsAt) <= now).slice(0, 1);
+}
+
+/** Returns the stop with the latest arrival, if that was within the last 15 minutes. */
+export function findRecentArrival(stops: RouteStop[], now: UnixSeconds): RouteStop | undefined {
+  const getArrivalMs = (stop: RouteStop): number =>
+    stop.arrivedAt ? Date.parse(stop.arrivedAt) : 0;
+  return stops
+    .filter(stop => getArrivalMs(stop) > (now - RECENT_ARRIVAL_SECONDS) * 1000)
+    .sort((a, b) => getArrivalMs(a) - getArrivalMs(b))
+    .at(-1);
 }
