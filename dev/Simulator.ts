@@ -1,4 +1,5 @@
 import type { PermissionName, PermissionStatus, Unsubscribe } from '../src/native/types/device';
+import type { OngoingNotification } from '../src/native/types/location';
 import type { LocalNotification } from '../src/native/types/notifications';
 
 /** Something that the app handed to the phone: a shared file, an opened link, a haptic. */
@@ -9,6 +10,7 @@ export type SimulatorState = {
   isForeground: boolean;
   permissions: Record<PermissionName, PermissionStatus>;
   gps: { hasSignal: boolean; speedKmh: number; lat: number; lon: number; accuracyMeters: number };
+  ongoingNotification?: OngoingNotification;
   secrets: Record<string, string>;
   scheduledNotifications: (LocalNotification & { deviceTimeMs: number })[];
   displayedNotifications: LocalNotification[];
@@ -22,6 +24,7 @@ const INITIAL_STATE: SimulatorState = {
     location: 'granted',
     notifications: 'granted',
     exactAlarms: 'granted',
+    batteryExemption: 'granted',
     camera: 'granted',
   },
   gps: { hasSignal: true, speedKmh: 0, lat: 35.412, lon: -99.475, accuracyMeters: 8 },

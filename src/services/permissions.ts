@@ -2,7 +2,13 @@ import type { PermissionName, PermissionStatus } from '../native/types/device';
 import { permissionChanged } from '../store/deviceSlice';
 import type { AppServices } from './types';
 
-const PERMISSION_NAMES: PermissionName[] = ['location', 'notifications', 'exactAlarms', 'camera'];
+const PERMISSION_NAMES: PermissionName[] = [
+  'location',
+  'notifications',
+  'exactAlarms',
+  'batteryExemption',
+  'camera',
+];
 
 export async function refreshPermissions({ native, store }: AppServices): Promise<void> {
   for (const name of PERMISSION_NAMES) {

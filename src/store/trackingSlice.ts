@@ -3,13 +3,16 @@ import type { Position } from '../domain/geo/position';
 import type { UnixSeconds } from '../domain/time';
 import { userChanged } from './actions';
 
-export type DrivingQuestion =
-  /** The vehicle has stood for 5 minutes. Without an answer, On Duty starts at `deadline`. */
-  | { type: 'stop'; deadline: UnixSeconds }
-  /** GPS reported nothing from `start` to `end` while the status was Driving. */
-  | { type: 'gap'; start: UnixSeconds; end: UnixSeconds };
+type TrackingState = {
+  position?: Position;
+  isMoving: boolean;
+  /** Set while the stop question is open. Without an answer, On Duty starts at this time. */
+  stopDeadline?: UnixSeconds;
+  /** When the driver last answered that they are still driving. */
+  confirmedAt?: UnixSeconds;
+};
 
-type TrackingState = { position?: Position; isMoving: boolean };
+export type Detection = Omit<TrackingState, 'confirmedAt'>;
 
 const initialState: TrackingState = { isMoving: false };
 
@@ -17,14 +20,17 @@ export const trackingSlice = createSlice({
   name: 'tracking',
   initialState,
   reducers: {
-    positionChanged(state, action: PayloadAction<Position | undefined>) {
-      state.position = action.payload;
+    detectionChanged(state, action: PayloadAction<Detection>) {
+      state.position = action.payload.position;
+      state.isMoving = action.payload.isMoving;
+      state.stopDeadline = action.payload.stopDeadline;
     },
-    movementChanged(state, action: PayloadAction<boolean>) {
-      state.isMoving = action.payload;
+    drivingConfirmed(state, action: PayloadAction<UnixSeconds>) {
+      state.confirmedAt = action.payload;
+      state.stopDeadline = undefined;
     },
   },
   extraReducers: builder => builder.addCase(userChanged, () => initialState),
 });
 
-export const { positionChanged, movementChanged } = trackingSlice.actions;
+export const { detectionChanged, drivingConfirmed } = trackingSlice.actions;

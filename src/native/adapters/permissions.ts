@@ -11,7 +11,7 @@ import {
   type Permission,
   type PermissionStatus as LibraryStatus,
 } from 'react-native-permissions';
-import type { Permissions, PermissionStatus } from '../types/device';
+import type { PermissionName, Permissions, PermissionStatus } from '../types/device';
 
 const STATUSES: Record<LibraryStatus, PermissionStatus> = {
   granted: 'granted',
@@ -35,19 +35,25 @@ async function getExactAlarmStatus(): Promise<PermissionStatus> {
   return android.alarm === AndroidNotificationSetting.DISABLED ? 'blocked' : 'granted';
 }
 
-export const permissions: Permissions = {
-  async getStatus(name) {
-    if (name === 'exactAlarms') {
+async function getStatus(name: PermissionName): Promise<PermissionStatus> {
+  switch (name) {
+    case 'exactAlarms':
       return getExactAlarmStatus();
-    }
-    if (name === 'notifications') {
+    case 'batteryExemption':
+      return (await notifee.isBatteryOptimizationEnabled()) ? 'blocked' : 'granted';
+    case 'notifications':
       return STATUSES[(await checkNotifications()).status];
-    }
-    return STATUSES[await check(getPermission(name))];
-  },
+    default:
+      return STATUSES[await check(getPermission(name))];
+  }
+}
+
+export const permissions: Permissions = {
+  getStatus,
   async request(name) {
-    if (name === 'exactAlarms') {
-      return getExactAlarmStatus();
+    if (name === 'exactAlarms' || name === 'batteryExemption') {
+      // These have no system prompt, only a page in the phone's settings.
+      return getStatus(name);
     }
     if (name === 'notifications') {
       return STATUSES[(await requestNotifications(['alert', 'sound'])).status];
@@ -60,6 +66,14 @@ export const permissions: Permissions = {
     }
     return STATUSES[await request(getPermission(name))];
   },
-  openSettings: name =>
-    name === 'exactAlarms' ? notifee.openAlarmPermissionSettings() : openSettings('application'),
+  openSettings(name) {
+    switch (name) {
+      case 'exactAlarms':
+        return notifee.openAlarmPermissionSettings();
+      case 'batteryExemption':
+        return notifee.openBatteryOptimizationSettings();
+      default:
+        return openSettings('application');
+    }
+  },
 };

@@ -51,7 +51,8 @@ export type Links = {
   openUrl(url: string): Promise<void>;
 };
 
-export type PermissionName = 'location' | 'notifications' | 'exactAlarms' | 'camera';
+export type PermissionName =
+  'location' | 'notifications' | 'exactAlarms' | 'batteryExemption' | 'camera';
 
 /** `requestable` can show a system prompt; `blocked` can change only in the phone's settings. */
 export type PermissionStatus = 'granted' | 'requestable' | 'blocked';
