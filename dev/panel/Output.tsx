@@ -6,12 +6,18 @@ type Email = { recipient: string; subject: string; body: string };
 
 /** Shows what left the app: notifications, shared items, opened links and the server's email. */
 export function Output({ simulator }: { simulator: Simulator }): ReactNode {
-  const { displayedNotifications, scheduledNotifications, actions } = simulator.state;
+  const { displayedNotifications, scheduledNotifications, ongoingNotification, actions } =
+    simulator.state;
   const emails = useDevelopmentList<Email>('mail') ?? [];
   return (
     <>
       <section>
         <h2>Notifications ({scheduledNotifications.length} scheduled)</h2>
+        {ongoingNotification && (
+          <p>
+            Ongoing: {ongoingNotification.title}. {ongoingNotification.body}
+          </p>
+        )}
         {displayedNotifications.map(({ id, title, body }) => (
           <button key={id} onClick={() => simulator.pressNotification(id)}>
             {title}: {body}

@@ -42,7 +42,7 @@ function GapForm({ gap, onClose }: { gap: Gap; onClose(): void }): ReactNode {
         errorText={isInsideGap ? undefined : t('tracking.questions.gap.outOfRange', bounds)}
       />
       <Field label={t('tracking.questions.gap.statusAfter')}>
-        <SegmentedControl
+        <SegmentedControl<DutyStatus>
           segments={STOPPED_STATUSES.map(value => ({
             value,
             label: t(`common.statuses.${value}`),
