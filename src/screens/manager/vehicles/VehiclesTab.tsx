@@ -9,20 +9,25 @@ import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { EmptyState } from '../../../components/States';
 
+function needsRepair(vehicle: Vehicle): boolean {
+  return vehicle.outOfService && !vehicle.retired;
+}
+
 function VehicleRow({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const serviceTone = vehicle.outOfService ? 'danger' : 'info';
   const serviceChip = vehicle.outOfService ? (
     <Chip tone="danger" label={t('common.outOfService')} />
   ) : undefined;
   return (
     <ListRow
       icon="bus-outline"
-      tone={vehicle.retired ? 'neutral' : 'info'}
+      tone={vehicle.retired ? 'neutral' : serviceTone}
       title={t('common.unit', { unitNo: vehicle.unitNo })}
       subtitle={vehicle.plate}
       trailing={vehicle.retired ? <Chip label={t('console.vehicles.retired')} /> : serviceChip}
-      onPress={() => navigation.navigate('VehicleForm', { vehicle })}
+      onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
     />
   );
 }
@@ -39,7 +44,7 @@ export function VehiclesTab(): ReactNode {
     <QueryView query={query}>
       {vehicles => (
         <CardList
-          items={vehicles}
+          items={[...vehicles].sort((a, b) => Number(needsRepair(b)) - Number(needsRepair(a)))}
           getKey={vehicle => vehicle.id}
           renderItem={vehicle => <VehicleRow vehicle={vehicle} />}
           header={

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { flattenPages } from '../../../api/pagination';
+import { workApi } from '../../../api/work';
+import { CardList } from '../../../components/CardList';
+import { QueryView } from '../../../components/QueryView';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { EmptyState } from '../../../components/States';
+import { TaskRow } from '../../tasks/components/TaskRow';
+
+type Filter = 'open' | 'done';
+
+type Props = { driverId?: string; actions?: ReactNode };
+
+/** The fleet's tasks, or one driver's, with their progress. */
+export function AssignedTaskList({ driverId, actions }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState<Filter>('open');
+  const query = workApi.useTaskPagesInfiniteQuery({ driverId, completed: filter === 'done' });
+  const header = (
+    <>
+      {actions}
+      <SegmentedControl<Filter>
+        segments={[
+          { value: 'open', label: t('tasks.manager.open') },
+          { value: 'done', label: t('tasks.groups.done') },
+        ]}
+        selectedValue={filter}
+        onSelect={setFilter}
+      />
+    </>
+  );
+  const empty =
+    filter === 'open' ? (
+      <EmptyState
+        icon="clipboard-outline"
+        title={t('tasks.manager.emptyTitle')}
+        message={t('tasks.manager.emptyMessage')}
+      />
+    ) : (
+      <EmptyState
+        icon="checkmark-done"
+        title={t('tasks.empty.done.title')}
+        message={t('tasks.empty.done.message')}
+      />
+    );
+  return (
+    <CardList
+      items={query.currentData ? flattenPages(query.currentData) : []}
+      getKey={task => task.id}
+      renderItem={task => (
+        <TaskRow
+          task={task}
+          showsDriver={!driverId}
+          onPress={() => navigation.navigate('TaskReview', { taskId: task.id })}
+        />
+      )}
+      header={header}
+      empty={<QueryView query={query}>{() => empty}</QueryView>}
+      onRefresh={query.refetch}
+      onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+    />
+  );
+}
