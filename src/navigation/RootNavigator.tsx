@@ -5,9 +5,11 @@ import { SignedInContext, useRuntime } from '../hooks/useServices';
 import { LaunchScreen } from '../screens/startup/LaunchScreen';
 import { StorageErrorScreen } from '../screens/startup/StorageErrorScreen';
 import { useAppSelector } from '../store/hooks';
+import { selectIsOfficerLocked } from '../store/officerLockSelectors';
 import { DriverNavigator } from './DriverNavigator';
 import { ManagerNavigator } from './ManagerNavigator';
 import { AUTH_ROUTES, DEACTIVATED_ROUTES, RESTORE_ROUTES } from './routes/accountRoutes';
+import { EXPIRED_SESSION_ROUTES, OFFICER_LOCK_ROUTES } from './routes/logbookRoutes';
 import { RouteStack } from './RouteStack';
 
 /** Sheets render in the inner portal host, where their content can ask for a confirmation. */
@@ -25,8 +27,12 @@ function SignedInNavigator(): ReactNode {
   const status = useAppSelector(state => state.session.account?.status);
   const role = useAppSelector(state => state.session.account?.user.role);
   const isRestoring = useAppSelector(state => state.records.loadStatus === 'restoring');
+  const isOfficerLocked = useAppSelector(selectIsOfficerLocked);
+  if (isOfficerLocked) {
+    return <RouteStack key="locked" routes={OFFICER_LOCK_ROUTES} />;
+  }
   if (status === 'expired') {
-    return <RouteStack key="expired" routes={AUTH_ROUTES} />;
+    return <RouteStack key="expired" routes={EXPIRED_SESSION_ROUTES} />;
   }
   if (status === 'deactivated') {
     return <RouteStack key="deactivated" routes={DEACTIVATED_ROUTES} />;

@@ -1,14 +1,26 @@
 import type { TFunction } from 'i18next';
-import { findActiveAlert, planAlerts, type HoursAlert } from '../domain/logbook/alerts';
+import { CLOCK_NAMES } from '../domain/hos/limits';
+import {
+  findActiveAlert,
+  planAlerts,
+  THRESHOLD_MINUTES,
+  type HoursAlert,
+} from '../domain/logbook/alerts';
 import { getCurrentStatus, summarizeHours, type Logbook } from '../domain/logbook/hoursSummary';
 import { MINUTE_SECONDS } from '../domain/time';
 import type { LocalNotification } from '../native/types/notifications';
 import { selectLogbook } from '../store/logbookSelectors';
 import { observeStore } from '../store/observeStore';
+import { selectIsOfficerLocked } from '../store/officerLockSelectors';
 import { runInBackground } from './runInBackground';
 import type { BackgroundService, UserServices } from './types';
 
 const ID_PREFIX = 'hours-alert-';
+const IMMEDIATE_ID_SUFFIX = 'now';
+const ALL_IDS = [
+  IMMEDIATE_ID_SUFFIX,
+  ...CLOCK_NAMES.flatMap(clock => THRESHOLD_MINUTES.map(minutes => `${clock}-${minutes}`)),
+].map(suffix => ID_PREFIX + suffix);
 
 /** notifee refuses a trigger that has passed by the time it is created. */
 const SCHEDULING_MARGIN_SECONDS = 2;
@@ -53,8 +65,20 @@ export const startHoursAlerts: BackgroundService = services => {
     runInBackground('schedule the hours alerts', update);
     previousUpdate = update.catch(() => undefined);
   };
-  const replanAlerts = (): void =>
-    scheduleAlerts(planAlerts(summarizeHours(selectLogbook(store.getState()), clock.getNow())));
+  const replanAlerts = (): void => {
+    const state = store.getState();
+    scheduleAlerts(
+      selectIsOfficerLocked(state)
+        ? []
+        : planAlerts(summarizeHours(selectLogbook(state), clock.getNow())),
+    );
+  };
+  const handleLockChange = (isLocked: boolean): void => {
+    replanAlerts();
+    if (isLocked) {
+      runInBackground('remove the displayed hours alerts', native.notifications.cancel(ALL_IDS));
+    }
+  };
 
   const handleLogbookChange = (logbook: Logbook, previousLogbook?: Logbook): void => {
     replanAlerts();
@@ -63,13 +87,14 @@ export const startHoursAlerts: BackgroundService = services => {
       previousLogbook &&
       getCurrentStatus(previousLogbook) !== 'D';
     const alert = hasStartedDriving && findActiveAlert(summarizeHours(logbook, clock.getNow()));
-    if (alert) {
-      const notification = buildNotification(i18n.t, alert, 'now');
+    if (alert && !selectIsOfficerLocked(store.getState())) {
+      const notification = buildNotification(i18n.t, alert, IMMEDIATE_ID_SUFFIX);
       runInBackground('show the hours alert', native.notifications.display(notification));
     }
   };
   const subscriptions = [
     observeStore(store, selectLogbook, handleLogbookChange),
+    observeStore(store, selectIsOfficerLocked, handleLockChange),
     observeStore(
       store,
       ({ preferences, device }) =>

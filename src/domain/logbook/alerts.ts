@@ -4,7 +4,7 @@ import type { ClockName } from '../hos/types';
 import { MINUTE_SECONDS, type UnixSeconds } from '../time';
 import type { HoursSummary } from './hoursSummary';
 
-const THRESHOLD_MINUTES = [0, 15, 30, 60];
+export const THRESHOLD_MINUTES = [0, 15, 30, 60];
 
 const RUNNING_CLOCKS: Record<DutyStatus, ClockName[]> = {
   D: CLOCK_NAMES,

@@ -1,3 +1,4 @@
+import type { DutyStatus } from '../../api/generated/endpoints';
 import { addDays, getDayRange, listDatesEndingAt, type LogDate } from '../logDay';
 import type { ItemOfKind } from '../records';
 import { listDayEvents, type LogRecords } from './logRecords';
@@ -46,4 +47,16 @@ export function listUnsignedDates(
   return listDatesEndingAt(addDays(today, -1), ROADSIDE_DAY_COUNT - 1).filter(date =>
     needsSignature(getSigning(records, date, timezone)),
   );
+}
+
+/** Returns why a day cannot be certified now. Today can be, once the driver is Off Duty. */
+export function findCertifyObstacle(
+  { state }: Signing,
+  isToday: boolean,
+  status: DutyStatus,
+): 'noRecord' | 'signed' | 'stillOnDuty' | undefined {
+  if (state === 'noRecord' || state === 'signed') {
+    return state;
+  }
+  return isToday && status !== 'OFF' ? 'stillOnDuty' : undefined;
 }

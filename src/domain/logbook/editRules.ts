@@ -5,21 +5,16 @@ import type { Remarks } from './logEntries';
 
 export type DutyEdit = TimeRange & { status: DutyStatus };
 
-export type EditViolation = 'endBeforeStart' | 'endInFuture' | 'pastDayStatus';
+export type EditViolation = 'endBeforeStart' | 'endInFuture';
 
-/** Returns the rule that `edit` breaks. `todayStart` is the start of the log day that contains `now`. */
 export function findEditViolation(
-  edit: DutyEdit,
-  todayStart: UnixSeconds,
+  { start, end }: TimeRange,
   now: UnixSeconds,
 ): EditViolation | undefined {
-  if (edit.end > now) {
+  if (end > now) {
     return 'endInFuture';
   }
-  if (edit.end <= edit.start) {
-    return 'endBeforeStart';
-  }
-  return edit.start < todayStart && edit.status !== 'OFF' ? 'pastDayStatus' : undefined;
+  return end <= start ? 'endBeforeStart' : undefined;
 }
 
 /** Moves a picked wall-clock time onto `date`. As an end, midnight is the end of that day. */

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet } from 'react-native';
@@ -12,12 +12,11 @@ import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/form/FormTextField';
 import { Column, Row } from '../../components/Layout';
 import { ErrorBanner } from '../../components/States';
-import { useRuntime } from '../../hooks/useServices';
+import { SignedInContext, useRuntime } from '../../hooks/useServices';
 import { useSubmit } from '../../hooks/useSubmit';
-import { useAppSelector } from '../../store/hooks';
-import { selectAccount } from '../../store/sessionSlice';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
+import { ExpiredSessionReportButton } from '../report/components/ExpiredSessionReportButton';
 import { EntryCard } from './components/EntryCard';
 import { WelcomeHero } from './components/WelcomeHero';
 
@@ -30,7 +29,7 @@ export function SignInScreen(): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { session } = useRuntime();
-  const expiredAccount = useAppSelector(selectAccount);
+  const expiredAccount = useContext(SignedInContext)?.account;
   const [signIn] = useSignInMutation();
   const form = useForm<SignInRequest>({
     defaultValues: { email: expiredAccount?.user.email ?? '', password: '' },
@@ -66,6 +65,7 @@ export function SignInScreen(): ReactNode {
               message={t('auth.expiredMessage')}
             />
           )}
+          {expiredAccount?.user.role === 'driver' && <ExpiredSessionReportButton />}
           <FormTextField
             control={form.control}
             name="email"

@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { VehicleChip } from '../../components/duty/VehicleChip';
 import { TabHeader } from '../../components/Headers';
 import { Screen } from '../../components/Screen';
 import { useRefreshAll } from '../../hooks/useRefreshAll';
-import { DayLog } from './components/DayLog';
+import { ReportButton } from '../report/components/ReportButton';
+import { DayLogView } from './components/DayLogView';
+import { SpecialCategoryBar } from './components/SpecialCategoryBar';
 import { StatusSelector } from './components/StatusSelector';
 
 export function HoursScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen
-      header={<TabHeader title={t('common.tabs.Hours')} action={<VehicleChip />} />}
+      header={<TabHeader title={t('common.tabs.Hours')} action={<ReportButton />} />}
       onRefresh={useRefreshAll()}
     >
       <StatusSelector />
-      <DayLog />
+      <SpecialCategoryBar />
+      <DayLogView />
     </Screen>
   );
 }
