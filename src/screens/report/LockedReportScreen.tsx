@@ -8,7 +8,7 @@ import { Row } from '../../components/Layout';
 import { TintedIcon } from '../../components/TintedIcon';
 import { useAction } from '../../hooks/useAction';
 import { useUserServices } from '../../hooks/useServices';
-import { callEmergencyNumber } from '../../services/sos/callEmergencyNumber';
+import { callEmergencyNumber, EMERGENCY_NUMBER } from '../../services/sos/callEmergencyNumber';
 import { OFFICER_LOCK } from '../../store/officerLockSelectors';
 import { PinSheet } from './components/PinSheet';
 import { ReportFrame } from './components/ReportFrame';
@@ -42,7 +42,7 @@ export function LockedReportScreen(): ReactNode {
       <Button
         variant="danger"
         icon="call"
-        label={t('report.emergency.action')}
+        label={t('sos.callNumber', { number: EMERGENCY_NUMBER })}
         onPress={handleEmergency}
       />
       <Button
