@@ -22,6 +22,7 @@ const nativeServices = createFakeServices({
   simulator,
   storage: AsyncStorage,
   sendRequest: axios.getAdapter('xhr'),
+  createWebSocket: (url, protocols) => new WebSocket(url, protocols),
 });
 const runtime = startRuntime(nativeServices, { apiUrl: `${window.location.origin}/api` });
 window.phone = { simulator, runtime };

@@ -554,6 +554,7 @@ paths:
       summary: List the fleet's conversations, the most recent first
       tags:
         - Messages
+        - Users
       security:
         - bearerAuth:
             - manager

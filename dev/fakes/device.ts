@@ -12,6 +12,8 @@ export type FakeEnvironment = {
   simulator: Simulator;
   storage: KeyValueStorage;
   sendRequest: AxiosAdapter;
+  /** Without it, sockets never connect. */
+  createWebSocket?(url: string, protocols: string[]): WebSocket;
 };
 
 function createKeychain(simulator: Simulator): Keychain {

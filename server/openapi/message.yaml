@@ -5,7 +5,7 @@ paths:
     get:
       operationId: listConversations
       summary: List the fleet's conversations, the most recent first
-      tags: [Messages]
+      tags: [Messages, Users]
       security: [{ bearerAuth: [manager] }]
       responses:
         '200':

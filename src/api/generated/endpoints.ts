@@ -215,7 +215,7 @@ const injectedRtkApi = api
         ListConversationsApiArg
       >({
         query: () => ({ url: `/conversations` }),
-        providesTags: ["Messages"],
+        providesTags: ["Messages", "Users"],
       }),
       getConversation: build.query<
         GetConversationApiResponse,

@@ -1,5 +1,25 @@
 import type { ReactNode } from 'react';
+import type { SosProgress } from '../../domain/sos';
+import { useAppSelector } from '../../store/hooks';
+import { selectActiveSos } from '../../store/sosSelectors';
+import { Banner } from '../Banner';
+import { useSosStatus } from './useSosStatus';
 
+function ActiveBanner({ progress }: { progress: SosProgress }): ReactNode {
+  const { stage, notice, callAction, cancelAction, dismiss } = useSosStatus(progress);
+  const shouldOfferCall = stage === 'queued' || stage === 'failed';
+  return (
+    <Banner
+      {...notice}
+      action={cancelAction ?? (shouldOfferCall ? callAction : undefined)}
+      onDismiss={dismiss}
+    />
+  );
+}
+
+/** Shows the state of the driver's SOS on every screen, unless its sheet shows it already. */
 export function SosStatusBanner(): ReactNode {
-  return null; // UNIMPLEMENTED
+  const progress = useAppSelector(selectActiveSos);
+  const isSheetOpen = useAppSelector(state => state.realtime.sosSheet === 'status');
+  return progress && !isSheetOpen ? <ActiveBanner progress={progress} /> : null;
 }

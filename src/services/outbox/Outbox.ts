@@ -22,6 +22,7 @@ import type { LocalValueKey, LocalValues } from '../LocalValues';
 import type { UserStore } from '../types';
 import type { UserStorage } from '../UserStorage';
 import { listChangedRecords } from './listChangedRecords';
+import { isUrgentItem, URGENT_REQUEST_TIMEOUT_MS, UrgentLane } from './UrgentLane';
 
 const BATCH_SIZE = 50;
 const SYNC_CURSOR: LocalValueKey<number> = { name: 'syncCursor' };
@@ -46,6 +47,12 @@ export class Outbox {
   private isStopped = false;
   private failureCount = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
+  private readonly urgentLane = new UrgentLane({
+    listItems: () =>
+      this.canSend() ? this.listQueuedItems().filter(isUrgentItem).slice(0, BATCH_SIZE) : [],
+    sendItems: items => this.sendUrgentItems(items),
+    onFailure: error => this.dependencies.store.dispatch(syncFailed(toApiError(error))),
+  });
 
   constructor(private readonly dependencies: OutboxDependencies) {}
 
@@ -85,8 +92,12 @@ export class Outbox {
     this.dependencies.store.dispatch(recordRemoved(itemId));
   }
 
-  /** Sends the queue and downloads changes. Resolves to whether that succeeded, and never rejects. */
+  /**
+   * Sends the queue, SOS items first, and downloads changes.
+   * Resolves to whether that succeeded, and never rejects.
+   */
   flush(): Promise<boolean> {
+    this.urgentLane.flush();
     this.isFlushRequested = true;
     this.activeFlush ??= Promise.resolve().then(() => this.drainQueue());
     return this.activeFlush;
@@ -94,6 +105,7 @@ export class Outbox {
 
   stop(): void {
     this.isStopped = true;
+    this.urgentLane.stop();
     clearTimeout(this.retryTimer);
   }
 
@@ -103,19 +115,24 @@ export class Outbox {
     );
   }
 
+  private listQueuedItems(): SyncItem[] {
+    return selectQueuedRecords(this.dependencies.store.getState()).map(record => record.item);
+  }
+
   private async drainQueue(): Promise<boolean> {
     const { store } = this.dependencies;
     clearTimeout(this.retryTimer);
     try {
       while (this.isFlushRequested && this.canSend()) {
         this.isFlushRequested = false;
-        const items = selectQueuedRecords(store.getState()).map(record => record.item);
+        const items = this.listQueuedItems().filter(item => !isUrgentItem(item));
         do {
+          await this.urgentLane.waitUntilIdle();
           await this.exchangeBatch(items.splice(0, BATCH_SIZE));
         } while (items.length > 0 && this.canSend());
       }
       this.failureCount = 0;
-      return this.canSend();
+      return this.canSend() && !this.listQueuedItems().some(isUrgentItem);
     } catch (error) {
       store.dispatch(syncFailed(toApiError(error)));
       this.failureCount += 1;
@@ -128,7 +145,23 @@ export class Outbox {
     }
   }
 
+  /** Stores only the items' results. The cursor and its downloads belong to `exchangeBatch`. */
+  private async sendUrgentItems(items: SyncItem[]): Promise<void> {
+    const { http, localValues } = this.dependencies;
+    const request: SyncRequest = { cursor: localValues.get(SYNC_CURSOR) ?? 0, items };
+    const { data } = await http.post<SyncResponse>('/sync', request, {
+      timeout: URGENT_REQUEST_TIMEOUT_MS,
+    });
+    if (!this.isStopped) {
+      await this.storeRecords(listChangedRecords(items, { ...data, records: [] }, {}));
+    }
+  }
+
   private async exchangeBatch(items: SyncItem[]): Promise<void> {
+    // Another user can sign in while the urgent lane is awaited, and the request would carry their token.
+    if (!this.canSend()) {
+      return;
+    }
     const { http, clock, localValues, store } = this.dependencies;
     const request: SyncRequest = { cursor: localValues.get(SYNC_CURSOR) ?? 0, items };
     const requestStartMs = Date.now();

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { CountBadge } from '../../../components/CountBadge';
+import { useUnreadCounts } from '../../../hooks/useUnreadCounts';
 
 export function UnreadMessagesBadge(): ReactNode {
-  return null; // UNIMPLEMENTED
+  return <CountBadge count={useUnreadCounts().messageCount} />;
 }
