@@ -6,6 +6,8 @@ generate:
   strict-server: true
 output-options:
   skip-prune: true
+  # api/socket.go serves the handshake, because a generated handler cannot upgrade a connection.
+  exclude-operation-ids: [openSocket]
   name-normalizer: ToCamelCaseWithInitialisms
 compatibility:
   always-prefix-enum-values: true

@@ -810,6 +810,30 @@ paths:
                 $ref: "#/components/schemas/Readiness"
         default:
           $ref: "#/components/responses/Error"
+  /socket:
+    get:
+      operationId: openSocket
+      summary: Open the WebSocket that carries the caller's events
+      description: A client that cannot set headers offers the subprotocols `bearer, <token>`.
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - name: pushToken
+          in: query
+          description: Identifies the device to the push gateway
+          schema:
+            type: string
+      responses:
+        "101":
+          description: The stream of events, which starts with `ready`
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RealtimeEvent"
+        default:
+          $ref: "#/components/responses/Error"
   /me/routes:
     get:
       operationId: listOwnRoutes
@@ -2403,8 +2427,7 @@ components:
         isRedisReachable:
           type: boolean
     RealtimeEvent:
-      description: A text message of the WebSocket at `GET /socket`. The handshake carries the token in
-        the Authorization header, or as the subprotocols `bearer, <token>`.
+      description: A text message from the server's WebSocket
       x-go-type: json.RawMessage
       oneOf:
         - $ref: "#/components/schemas/MessageNewEvent"

@@ -10,6 +10,21 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Readiness' }
+  /socket:
+    get:
+      operationId: openSocket
+      summary: Open the WebSocket that carries the caller's events
+      description: A client that cannot set headers offers the subprotocols `bearer, <token>`.
+      security: [{ bearerAuth: [driver, manager] }]
+      parameters:
+        - name: pushToken
+          in: query
+          description: Identifies the device to the push gateway
+          schema: { type: string }
+      responses:
+        '101':
+          description: The stream of events, which starts with `ready`
+          content: { application/json: { schema: { $ref: '#/components/schemas/RealtimeEvent' } } }
 components:
   schemas:
     Readiness:
@@ -18,9 +33,7 @@ components:
       properties:
         isRedisReachable: { type: boolean }
     RealtimeEvent:
-      description: >-
-        A text message of the WebSocket at `GET /socket`. The handshake carries the token in the
-        Authorization header, or as the subprotocols `bearer, <token>`.
+      description: A text message from the server's WebSocket
       x-go-type: json.RawMessage
       oneOf:
         - $ref: '#/components/schemas/MessageNewEvent'

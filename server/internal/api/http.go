@@ -45,7 +45,7 @@ func (server *Server) NewHTTPApp() (*fiber.App, error) {
 	})
 	server.allowLargeUploads(app)
 	app.Use(requestid.New(), server.logRequest, recover.New(), setDeadline)
-	// OpenAPI cannot declare a WebSocket, so this route precedes the guard and authenticates itself.
+	// The handshake precedes the guard and authenticates itself, because its token can be a subprotocol.
 	app.Get("/socket", server.authenticateHandshake, server.newSocketHandler())
 	app.Use(guard.findRoute, guard.newRateLimiter(), guard.authorize, guard.validate)
 	contract.RegisterHandlers(app, contract.NewStrictHandler(server, nil))

@@ -314,6 +314,15 @@ const injectedRtkApi = api
         query: () => ({ url: `/ready` }),
         providesTags: [],
       }),
+      openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+        query: (queryArg) => ({
+          url: `/socket`,
+          params: {
+            pushToken: queryArg,
+          },
+        }),
+        providesTags: [],
+      }),
       listOwnRoutes: build.query<ListOwnRoutesApiResponse, ListOwnRoutesApiArg>(
         {
           query: () => ({ url: `/me/routes` }),
@@ -651,6 +660,9 @@ export type UpdateNotificationPreferencesApiArg = NotificationPreferences;
 export type GetReadinessApiResponse =
   /** status 200 The replica can serve requests */ Readiness;
 export type GetReadinessApiArg = void;
+export type OpenSocketApiResponse = unknown;
+export type OpenSocketApiArg =
+  /** Identifies the device to the push gateway */ string | undefined;
 export type ListOwnRoutesApiResponse = /** status 200 The routes */ Route[];
 export type ListOwnRoutesApiArg = void;
 export type ListRoutesApiResponse = /** status 200 One page */ RoutePage;
@@ -1233,6 +1245,77 @@ export type NotificationPreferences = {
 export type Readiness = {
   isRedisReachable: boolean;
 };
+export type MessageNewEvent = {
+  type: "message:new";
+  payload: Message;
+};
+export type ReadReceipt = {
+  driverId: Id;
+  messageId: Id;
+  readAt: Timestamp;
+};
+export type MessageReadEvent = {
+  type: "message:read";
+  payload: ReadReceipt;
+};
+export type SosStatus = "sent" | "cancelled" | "acknowledged";
+export type SosFlag = {
+  id: Id;
+  driverId: Id;
+  driverName: string;
+  unitNo?: string;
+  lat?: Latitude;
+  lon?: Longitude;
+  locationName?: string;
+  status: SosStatus;
+  occurredAt: Timestamp;
+  receivedAt: Timestamp;
+  acknowledgedBy?: Id;
+  acknowledgedByName?: string;
+  acknowledgedAt?: Timestamp;
+};
+export type SosFlagEvent = {
+  type: "sos:flag";
+  payload: SosFlag;
+};
+export type SosAckEvent = {
+  type: "sos:ack";
+  payload: SosFlag;
+};
+export type DefectReference = {
+  defectId: Id;
+};
+export type DefectNewEvent = {
+  type: "defect:new";
+  payload: DefectReference;
+};
+export type DataChange = {
+  tags: string[];
+};
+export type DataChangedEvent = {
+  type: "data:changed";
+  payload: DataChange;
+};
+export type PushEvent = {
+  type: "push";
+  payload: PushMessage;
+};
+export type ReadyEvent = {
+  type: "ready";
+};
+export type PongEvent = {
+  type: "pong";
+};
+export type RealtimeEvent =
+  | MessageNewEvent
+  | MessageReadEvent
+  | SosFlagEvent
+  | SosAckEvent
+  | DefectNewEvent
+  | DataChangedEvent
+  | PushEvent
+  | ReadyEvent
+  | PongEvent;
 export type RouteStatus = "assigned" | "active" | "done";
 export type RouteStop = {
   /** The first stop is 1 */
@@ -1305,22 +1388,6 @@ export type SavedStop = {
   lat: Latitude;
   lon: Longitude;
   dwellMinutes: number;
-};
-export type SosStatus = "sent" | "cancelled" | "acknowledged";
-export type SosFlag = {
-  id: Id;
-  driverId: Id;
-  driverName: string;
-  unitNo?: string;
-  lat?: Latitude;
-  lon?: Longitude;
-  locationName?: string;
-  status: SosStatus;
-  occurredAt: Timestamp;
-  receivedAt: Timestamp;
-  acknowledgedBy?: Id;
-  acknowledgedByName?: string;
-  acknowledgedAt?: Timestamp;
 };
 export type SosFlagPage = {
   items: SosFlag[];
@@ -1438,6 +1505,7 @@ export const {
   useGetNotificationPreferencesQuery,
   useUpdateNotificationPreferencesMutation,
   useGetReadinessQuery,
+  useOpenSocketQuery,
   useListOwnRoutesQuery,
   useListRoutesQuery,
   useAssignRouteMutation,

@@ -125,11 +125,7 @@ export class Outbox {
     try {
       while (this.isFlushRequested && this.canSend()) {
         this.isFlushRequested = false;
-        const items = this.listQueuedItems().filter(item => !isUrgentItem(item));
-        do {
-          await this.urgentLane.waitUntilIdle();
-          await this.exchangeBatch(items.splice(0, BATCH_SIZE));
-        } while (items.length > 0 && this.canSend());
+        await this.exchangeItems(this.listQueuedItems().filter(item => !isUrgentItem(item)));
       }
       this.failureCount = 0;
       return this.canSend() && !this.listQueuedItems().some(isUrgentItem);
@@ -157,29 +153,50 @@ export class Outbox {
     }
   }
 
-  private async exchangeBatch(items: SyncItem[]): Promise<void> {
-    // Another user can sign in while the urgent lane is awaited, and the request would carry their token.
-    if (!this.canSend()) {
-      return;
+  /** Each batch reaches the disk at once, but the store changes once, because its selectors read every record. */
+  private async exchangeItems(items: SyncItem[]): Promise<void> {
+    const { store } = this.dependencies;
+    const changedBatches: LocalRecord[][] = [];
+    try {
+      do {
+        await this.urgentLane.waitUntilIdle();
+        // After a sign-out, the request would carry the next user's token.
+        if (!this.canSend()) {
+          return;
+        }
+        changedBatches.push(await this.exchangeBatch(items.splice(0, BATCH_SIZE)));
+      } while (items.length > 0);
+    } finally {
+      store.dispatch(recordsStored(changedBatches.flat()));
     }
+    store.dispatch(syncSucceeded());
+  }
+
+  /** Returns the records that it wrote to disk. */
+  private async exchangeBatch(items: SyncItem[]): Promise<LocalRecord[]> {
     const { http, clock, localValues, store } = this.dependencies;
     const request: SyncRequest = { cursor: localValues.get(SYNC_CURSOR) ?? 0, items };
     const requestStartMs = Date.now();
     const { data } = await http.post<SyncResponse>('/sync', request);
     if (this.isStopped) {
       // The items stay queued, and the server reports them as duplicates at the next sign-in.
-      return;
+      return [];
     }
-    await this.storeRecords(listChangedRecords(items, data, store.getState().records.byId));
+    const records = listChangedRecords(items, data, store.getState().records.byId);
+    await this.writeRecords(records);
     if (data.cursor !== request.cursor) {
       await localValues.set(SYNC_CURSOR, data.cursor);
     }
     clock.synchronize(data.serverTime, requestStartMs);
-    store.dispatch(syncSucceeded());
+    return records;
+  }
+
+  private writeRecords(records: LocalRecord[]): Promise<void> {
+    return this.dependencies.storage.write(records.map(record => [record.item.id, record]));
   }
 
   private async storeRecords(records: LocalRecord[]): Promise<void> {
-    await this.dependencies.storage.write(records.map(record => [record.item.id, record]));
+    await this.writeRecords(records);
     this.dependencies.store.dispatch(recordsStored(records));
   }
 }

@@ -10,6 +10,7 @@ import { formatCoordinates } from '../../../domain/sos';
 import { joinDetails } from '../../../domain/text';
 import { useAction } from '../../../hooks/useAction';
 import { useAccount, useUserServices } from '../../../hooks/useServices';
+import { storePhoto } from '../../../services/files/localFiles';
 import { getCurrentPosition } from '../../../services/tracking/getCurrentPosition';
 import type { MessageContent } from './Composer';
 
@@ -24,6 +25,12 @@ export function AttachmentSheet({ onSend, onClose }: Props): ReactNode {
   const sendAndClose = (content: MessageContent): void => {
     onSend(content);
     onClose();
+  };
+  const sendChosenPhoto = async (): Promise<void> => {
+    const file = await services.native.pickFile(['image']);
+    if (file) {
+      sendAndClose({ photoId: await storePhoto(services, file) });
+    }
   };
   const sendLocation = async (): Promise<void> => {
     const position = await getCurrentPosition(services);
@@ -52,6 +59,13 @@ export function AttachmentSheet({ onSend, onClose }: Props): ReactNode {
           title={t('messages.takePhoto')}
           subtitle={t('messages.takePhotoHint')}
           onPress={() => setIsCameraOpen(true)}
+        />
+        <ListRow
+          icon="image-outline"
+          tone="violet"
+          title={t('messages.choosePhoto')}
+          subtitle={t('messages.choosePhotoHint')}
+          onPress={() => run(sendChosenPhoto)}
         />
         {isDriver && (
           <ListRow
