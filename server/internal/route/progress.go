@@ -86,5 +86,6 @@ func (service Service) updateStatus(batch *datasync.Batch, route Route) error {
 func (service Service) notifyCompletion(ctx context.Context, route Route, driverName string) {
 	notice := buildNotice(notification.Text{En: driverName + " finished a route", Es: driverName + " terminó una ruta"}, route)
 	notice.Screen, notice.Params = "RouteProgress", map[string]string{"routeId": route.ID.String()}
+	notice.SubjectID = &route.DriverID
 	notification.Service{Dependencies: service.Dependencies}.SendToManagers(ctx, notice, route.FleetID)
 }

@@ -45,14 +45,12 @@ export function useStopActions(route: Route): StopActions {
     if (route.status === 'assigned') {
       await outbox.enqueue('routeStart', { routeId: route.id });
     }
-    await native.links
-      .openUrl(buildNavigationUrl(native.links.platform, stop))
-      .catch(() =>
-        showToast({
-          tone: 'danger',
-          message: t('routes.noMapsApp', { coordinates: formatCoordinates(stop) }),
-        }),
-      );
+    await native.links.openUrl(buildNavigationUrl(native.links.platform, stop)).catch(() =>
+      showToast({
+        tone: 'danger',
+        message: t('routes.noMapsApp', { coordinates: formatCoordinates(stop) }),
+      }),
+    );
   };
 
   const saveArrival = ({ sequence }: RouteStop, arrived: boolean): Promise<unknown> =>

@@ -47,7 +47,7 @@ export function StopFormSheet({ stop, position, onSave, onRemove, onClose }: Pro
   const { t } = useTranslation();
   const [createSavedStop] = useCreateSavedStopMutation();
   const [defaultValues] = useState(() => buildDefaultValues(stop, position));
-  const form = useForm<Values>({ defaultValues, mode: 'onTouched' });
+  const form = useForm<Values>({ defaultValues });
   const { control } = form;
   const { isDirty } = form.formState;
   const { field: shouldSave } = useController({ control, name: 'shouldSave' });
