@@ -1,0 +1,111 @@
+import { buildItem, createDriver, createManager, signInToDemo, syncItems } from '../support/api';
+import { captureScreen, pressByKey } from '../support/capture';
+import {
+  buildDay,
+  choosePin,
+  getDateDaysAgo,
+  getTimestampAt,
+  printSharedReport,
+  typePin,
+} from '../support/logbook';
+import { drawSignature } from '../support/media';
+import { openApp, setOnline, test } from '../support/phone';
+
+function selectYesterday(page) {
+  return page.getByRole('tab', { name: /\d, / }).nth(6).click();
+}
+
+async function scrollDown(page) {
+  await page.mouse.move(180, 400);
+  await page.mouse.wheel(0, 480);
+}
+
+async function createDriverWithEdit() {
+  const driver = await createDriver(await createManager());
+  const date = getDateDaysAgo(driver, 1);
+  const edit = {
+    status: 'OFF',
+    origin: 'edit',
+    start: getTimestampAt(driver, date, '15:30'),
+    end: getTimestampAt(driver, date, '16:00'),
+    editReason: 'Was parked at the dock',
+  };
+  const events = buildDay(driver, date, [
+    ['05:30', 'ON', { locationName: 'Tulsa, OK', note: 'Pre-trip <script> & fuel' }],
+    ['06:00', 'D', { locationName: 'Tulsa, OK', origin: 'auto' }],
+    [
+      '16:00',
+      'OFF',
+      { locationName: 'Amarillo, TX', specialCategory: 'personalConveyance', note: 'To the motel' },
+    ],
+    ['18:00', 'OFF', { locationName: 'Amarillo, TX' }],
+  ]);
+  await syncItems(driver, [...events, buildItem(driver, 'dutyEvent', edit)]);
+  return driver;
+}
+
+test('hours and its forms', async ({ page }) => {
+  await openApp(page, await signInToDemo('Maya'));
+  await pressByKey(page, 'common.tabs.Hours', 'tab');
+  await captureScreen(page, 'hours');
+  const formKeys = {
+    'hours-certify': 'logbook.certify.action',
+    'hours-edit': 'logbook.edit.correctToday',
+    'hours-cycle': 'logbook.cycle.title',
+    'hours-fields': 'logbook.fields.edit',
+    'hours-yard-move': 'logbook.categories.yardMove.shortName',
+  };
+  for (const [name, key] of Object.entries(formKeys)) {
+    await pressByKey(page, key);
+    await captureScreen(page, name);
+    await pressByKey(page, 'common.back');
+  }
+});
+
+test('a day with an edit and a violation', async ({ page }) => {
+  await openApp(page, await createDriverWithEdit());
+  await pressByKey(page, 'common.tabs.Hours', 'tab');
+  await selectYesterday(page);
+  await captureScreen(page, 'hours-violation');
+  await scrollDown(page);
+  await captureScreen(page, 'hours-edited');
+  await pressByKey(page, 'common.statuses.ON');
+  await captureScreen(page, 'hours-event-sheet');
+  await pressByKey(page, 'logbook.note.title');
+  await captureScreen(page, 'hours-note');
+  await pressByKey(page, 'common.back');
+  await pressByKey(page, 'logbook.certify.action');
+  await drawSignature(page);
+  await pressByKey(page, 'logbook.certify.action');
+  await pressByKey(page, 'report.title');
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await scrollDown(page);
+  await captureScreen(page, 'report-edited');
+  await pressByKey(page, 'common.share');
+  await printSharedReport(page);
+});
+
+test('a new driver', async ({ page }) => {
+  await openApp(page, await createDriver(await createManager()));
+  await scrollDown(page);
+  await captureScreen(page, 'home-prior-hours');
+  await pressByKey(page, 'logbook.prior.enter');
+  await captureScreen(page, 'prior-hours');
+  await pressByKey(page, 'common.back');
+  await pressByKey(page, 'common.tabs.Hours', 'tab');
+  await captureScreen(page, 'hours-empty');
+});
+
+test('the report and the officer lock, offline', async ({ page }) => {
+  await openApp(page, await signInToDemo('Maya'));
+  await pressByKey(page, 'report.shortcut');
+  await captureScreen(page, 'report');
+  await setOnline(page, false);
+  await pressByKey(page, 'report.showToOfficer');
+  await captureScreen(page, 'report-choose-pin');
+  await choosePin(page, '4821');
+  await captureScreen(page, 'report-locked');
+  await pressByKey(page, 'report.unlock');
+  await typePin(page, 'report.pin.label', '0000');
+  await captureScreen(page, 'report-wrong-pin');
+});
