@@ -182,7 +182,6 @@ test.describe('with the phone in another time zone', () => {
           name: `Off Duty ${offDutyTotal}, Sleeper 0:00, Driving 0:00, On Duty 8:00`,
         }),
       ).toBeVisible();
-      await page.screenshot({ path: test.info().outputPath('day.png') });
     });
   }
 });

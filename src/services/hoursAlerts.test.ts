@@ -1,5 +1,6 @@
 import { buildStatusChange } from '../../test/builders';
 import { advanceTime, TestPhone } from '../../test/TestPhone';
+import { OFFICER_LOCK } from '../store/officerLockSelectors';
 import { changeDutyStatus } from './dutyStatus';
 
 async function signInWhileDriving(minutes) {
@@ -39,5 +40,24 @@ test('alerts stay scheduled after the token expires', async () => {
   await advanceTime();
 
   expect(phone.getState().session.account.status).toBe('expired');
+  expect(listScheduledTitles(phone)).toContain('Break due in 30 min');
+});
+
+test('the officer lock cancels the scheduled alerts', async () => {
+  const phone = await signInWhileDriving(440);
+
+  await phone.services.localValues.set(OFFICER_LOCK, true);
+  await advanceTime();
+
+  expect(listScheduledTitles(phone)).toEqual([]);
+});
+
+test('ending the officer lock schedules the alerts again', async () => {
+  const phone = await signInWhileDriving(440);
+  await phone.services.localValues.set(OFFICER_LOCK, true);
+
+  await phone.services.localValues.remove(OFFICER_LOCK);
+  await advanceTime();
+
   expect(listScheduledTitles(phone)).toContain('Break due in 30 min');
 });
