@@ -1,0 +1,3 @@
+<resources>
+    <color name="window_background">#0B1320</color>
+</resources>
