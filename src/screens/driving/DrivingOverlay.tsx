@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { selectQuestionType } from '../../services/tracking/startQuestionNotifications';
+import { selectQuestionType } from '../../services/tracking/selectQuestionType';
 import { useAppSelector } from '../../store/hooks';
 import { selectLogbook } from '../../store/logbookSelectors';
 import { selectIsOfficerLocked } from '../../store/officerLockSelectors';

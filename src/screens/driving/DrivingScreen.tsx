@@ -48,7 +48,7 @@ export function DrivingScreen({ onDismiss }: { onDismiss(): void }): ReactNode {
         <DrivingStatusPill />
         <SosStatusBanner />
         <DrivingClocks />
-        <NextStopCard />
+        <NextStopCard variant="driving" />
         <HeldMessagesNote />
       </ScrollView>
       <View style={styles.footer}>

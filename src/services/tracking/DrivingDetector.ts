@@ -9,8 +9,8 @@ import { applyFix, type Fix, type Motion } from '../../domain/drivingDetection/m
 import { toTimestamp, type UnixSeconds } from '../../domain/time';
 import { selectDutyContext } from '../../store/trackingSelectors';
 import { detectionChanged } from '../../store/trackingSlice';
+import { createSerialQueue } from '../createSerialQueue';
 import { changeDutyStatus } from '../dutyStatus';
-import { runInBackground } from '../runInBackground';
 import type { UserServices } from '../types';
 import { DistanceRecorder } from './DistanceRecorder';
 import { GPS_COVERAGE, selectCoverage } from './gaps';
@@ -19,7 +19,7 @@ import { MAXIMUM_POSITION_AGE_SECONDS } from './getCurrentPosition';
 /** Feeds fixes to the rules of `domain/drivingDetection`, and records what they decide. */
 export class DrivingDetector {
   private motion?: Motion;
-  private previousUpdate: Promise<unknown> = Promise.resolve();
+  private readonly enqueueWork = createSerialQueue('update the driving detection');
   private isStopped = false;
   private readonly distance: DistanceRecorder;
 
@@ -47,9 +47,7 @@ export class DrivingDetector {
 
   /** Each update must see the records of the one before, or a status change would repeat. */
   private runInOrder(work: () => Promise<void>): void {
-    const update = this.previousUpdate.then(() => (this.isStopped ? undefined : work()));
-    runInBackground('update the driving detection', update);
-    this.previousUpdate = update.catch(() => undefined);
+    this.enqueueWork(async () => !this.isStopped && work());
   }
 
   private async evaluate(fix: Fix | undefined): Promise<void> {

@@ -4,7 +4,7 @@ import type { OngoingNotification } from '../../native/types/location';
 import { selectLogbook } from '../../store/logbookSelectors';
 import { observeStore } from '../../store/observeStore';
 import { selectIsOfficerLocked } from '../../store/officerLockSelectors';
-import { runInBackground } from '../runInBackground';
+import { createSerialQueue } from '../createSerialQueue';
 import type { BackgroundService, UserServices } from '../types';
 
 function buildNotification({ store, clock, i18n, native }: UserServices): OngoingNotification {
@@ -42,13 +42,8 @@ function buildNotification({ store, clock, i18n, native }: UserServices): Ongoin
 /** Runs Android's foreground service, whose notification counts down to the nearest limit. */
 export const startOngoingNotification: BackgroundService = services => {
   const { store, native } = services;
-  let previousUpdate: Promise<unknown> = Promise.resolve();
   // Updates run in order, or a late one would start the service again after it has stopped.
-  const runInOrder = (work: () => Promise<void>): void => {
-    const update = previousUpdate.then(work);
-    runInBackground('update the foreground service', update);
-    previousUpdate = update.catch(() => undefined);
-  };
+  const runInOrder = createSerialQueue('update the foreground service');
   const showNotification = (): void => {
     const notification = buildNotification(services);
     runInOrder(() => native.foregroundService.show(notification));

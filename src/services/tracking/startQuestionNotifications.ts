@@ -1,23 +1,9 @@
-import type { RootState } from '../../store';
 import { observeStore } from '../../store/observeStore';
-import { selectIsOfficerLocked } from '../../store/officerLockSelectors';
-import { selectIsMoving, selectStopDeadline } from '../../store/trackingSelectors';
 import { runInBackground } from '../runInBackground';
 import type { BackgroundService } from '../types';
-import { selectPendingGap } from './gaps';
+import { selectQuestionType } from './selectQuestionType';
 
 const ID_PREFIX = 'driving-question-';
-
-/** The question to ask now. None is asked of a driver who is moving, or in front of an officer. */
-export function selectQuestionType(state: RootState): 'stop' | 'gap' | undefined {
-  if (selectIsMoving(state) || selectIsOfficerLocked(state)) {
-    return undefined;
-  }
-  if (selectStopDeadline(state) !== undefined) {
-    return 'stop';
-  }
-  return selectPendingGap(state) && 'gap';
-}
 
 /** Mirrors the open question as a notification, because another app is usually in front. */
 export const startQuestionNotifications: BackgroundService = ({ store, native, i18n }) => {

@@ -8,6 +8,7 @@ import {
 } from '../../../test/driving';
 import { advanceTime } from '../../../test/TestPhone';
 import { selectDutyStatus } from '../../store/logbookSelectors';
+import { OFFICER_LOCK } from '../../store/officerLockSelectors';
 import { selectDistanceKm, selectPosition } from '../../store/trackingSelectors';
 import { changeDutyStatus } from '../dutyStatus';
 
@@ -88,6 +89,40 @@ describe('auto-driving', () => {
     );
 
     await driveFor(phone, 15, 3 * MINUTE_MS);
+
+    expect(selectDutyStatus(phone.getState())).toBe('ON');
+  });
+
+  test.each([
+    ['stays in the Sleeper with a co-driver', { coDriver: 'Sam Ortiz' }, 'SB'],
+    ['leaves the Sleeper with no co-driver', {}, 'D'],
+  ])('a moving truck %s', async (_description, details, expectedStatus) => {
+    const dayDetails = buildItem('logDayDetails', { date: TODAY, ...details });
+    const phone = await signInWithItems(
+      buildVehicleSelection(),
+      buildStatusChange('SB', 60),
+      dayDetails,
+    );
+
+    await driveFor(phone, 90, 2 * MINUTE_MS);
+
+    expect(selectDutyStatus(phone.getState())).toBe(expectedStatus);
+  });
+
+  test('shows no question under the officer lock', async () => {
+    const phone = await signInWithItems(buildStatusChange('D', 60));
+    await phone.services.localValues.set(OFFICER_LOCK, true);
+
+    await driveFor(phone, 0, 5.5 * MINUTE_MS);
+
+    expect(listNotificationTitles(phone)).toEqual([]);
+  });
+
+  test('still records On Duty under the officer lock', async () => {
+    const phone = await signInWithItems(buildStatusChange('D', 60));
+    await phone.services.localValues.set(OFFICER_LOCK, true);
+
+    await driveFor(phone, 0, 6 * MINUTE_MS);
 
     expect(selectDutyStatus(phone.getState())).toBe('ON');
   });
