@@ -86,6 +86,44 @@ paths:
         '200':
           description: The saved user
           content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Set a new password, and revoke the caller's earlier tokens
+      security: [{ bearerAuth: [driver, manager] }]
+      x-rate-limited: true
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ChangePasswordRequest' } }
+      responses:
+        '200':
+          description: A session whose token lasts 30 days
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+  /fleet:
+    get:
+      operationId: getFleetDetails
+      summary: Read the fleet's details
+      tags: [Fleet]
+      security: [{ bearerAuth: [manager] }]
+      responses:
+        '200':
+          description: The fleet
+          content: { application/json: { schema: { $ref: '#/components/schemas/FleetDetails' } } }
+    put:
+      operationId: updateFleetDetails
+      summary: Replace the fleet's details
+      description: A changed `timezone` or `cycleRule` is a 409 once the fleet has logs.
+      tags: [Fleet]
+      security: [{ bearerAuth: [manager] }]
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/FleetDetailsRequest' } }
+      responses:
+        '200':
+          description: The saved fleet
+          content: { application/json: { schema: { $ref: '#/components/schemas/Fleet' } } }
   /fleet/invite-code:
     get:
       operationId: getInviteCode
@@ -162,6 +200,7 @@ components:
       description: Letter case, spaces and hyphens are ignored
       minLength: 6
       maxLength: 20
+    Timezone: { type: string, description: An IANA name, minLength: 1, maxLength: 64 }
     LicenceNumber: { type: string, maxLength: 40 }
     UsdotNumber: { type: string, pattern: '^\s*\d{0,9}\s*$' }
     Address: { type: string, minLength: 1, maxLength: 200, pattern: '^\s*[^\s\x00][^\x00]*$' }
@@ -172,11 +211,12 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         role: { $ref: '#/components/schemas/Role' }
         displayName: { type: string }
-        email: { type: string }
+        email: { type: string, description: Empty after a deletion request }
         licenceNo: { type: string }
         locale: { $ref: '#/components/schemas/Locale' }
         active: { type: boolean }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
+        deletionRequestedAt: { $ref: '#/components/schemas/Timestamp' }
     Fleet:
       type: object
       required: [id, name, timezone, cycleRule, officeAddress, usdotNumber]
@@ -187,6 +227,12 @@ components:
         cycleRule: { $ref: '#/components/schemas/CycleRule' }
         officeAddress: { type: string }
         usdotNumber: { type: string }
+    FleetDetails:
+      type: object
+      required: [fleet, hasLogs]
+      properties:
+        fleet: { $ref: '#/components/schemas/Fleet' }
+        hasLogs: { type: boolean, description: Logs fix the time zone and the cycle rule }
     Session:
       type: object
       required: [token, user, fleet, serverTime]
@@ -200,13 +246,14 @@ components:
       required: [inviteCode]
       properties:
         inviteCode: { type: string }
+    CurrentPassword: { type: string, minLength: 1, maxLength: 72 }
     SignInRequest:
       type: object
       additionalProperties: false
       required: [email, password]
       properties:
         email: { $ref: '#/components/schemas/Email' }
-        password: { type: string, minLength: 1, maxLength: 72 }
+        password: { $ref: '#/components/schemas/CurrentPassword' }
     EmailRequest:
       type: object
       additionalProperties: false
@@ -228,7 +275,7 @@ components:
         [fleetName, timezone, cycleRule, officeAddress, displayName, email, password, locale]
       properties:
         fleetName: { $ref: '#/components/schemas/Name' }
-        timezone: { type: string, description: An IANA name, minLength: 1, maxLength: 64 }
+        timezone: { $ref: '#/components/schemas/Timezone' }
         cycleRule: { $ref: '#/components/schemas/CycleRule' }
         officeAddress: { $ref: '#/components/schemas/Address' }
         usdotNumber: { $ref: '#/components/schemas/UsdotNumber' }
@@ -261,3 +308,20 @@ components:
       properties:
         role: { $ref: '#/components/schemas/Role' }
         active: { type: boolean }
+    ChangePasswordRequest:
+      type: object
+      additionalProperties: false
+      required: [currentPassword, password]
+      properties:
+        currentPassword: { $ref: '#/components/schemas/CurrentPassword' }
+        password: { $ref: '#/components/schemas/Password' }
+    FleetDetailsRequest:
+      type: object
+      additionalProperties: false
+      required: [fleetName, timezone, cycleRule, officeAddress]
+      properties:
+        fleetName: { $ref: '#/components/schemas/Name' }
+        timezone: { $ref: '#/components/schemas/Timezone' }
+        cycleRule: { $ref: '#/components/schemas/CycleRule' }
+        officeAddress: { $ref: '#/components/schemas/Address' }
+        usdotNumber: { $ref: '#/components/schemas/UsdotNumber' }

@@ -10,6 +10,12 @@ export function getUserKeyPrefix(userId: string): string {
   return `user/${userId}/`;
 }
 
+/** Removes every collection of one user. */
+export async function deleteUserStorage(storage: KeyValueStorage, userId: string): Promise<void> {
+  const keys = await storage.getAllKeys();
+  await storage.multiRemove(keys.filter(key => key.startsWith(getUserKeyPrefix(userId))));
+}
+
 /** One collection of one user's JSON values, each in a row of its own. */
 export class UserStorage<Value> {
   private readonly prefix: string;

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -45,6 +46,9 @@ func (service Service) UpdateMembership(ctx context.Context, fleetID, userID uui
 		if err := tx.Take(&user, "fleet_id = ? AND id = ?", fleetID, userID).Error; err != nil {
 			return database.MapNotFound(err, "user", userID)
 		}
+		if user.DeletionRequestedAt != nil {
+			return apperror.New(http.StatusConflict, "deletion_requested", "user %s has requested deletion", userID)
+		}
 		user.Role = lo.FromPtrOr(request.Role, user.Role)
 		if lo.FromPtrOr(request.Active, user.DeactivatedAt == nil) {
 			user.DeactivatedAt = nil
@@ -61,8 +65,23 @@ func (service Service) UpdateMembership(ctx context.Context, fleetID, userID uui
 	}
 	// A socket keeps the role that it had at its handshake.
 	service.Realtime.Disconnect(ctx, userID)
-	service.Realtime.PublishChange(ctx, realtime.ToManagers(fleetID), "Users")
+	service.Realtime.PublishChange(ctx, realtime.ToManagers(fleetID), "Users", "Overview")
 	return user.ToContract(), nil
+}
+
+// CloseForDeletion deactivates user for good, and clears their email address and password.
+// It fails if that leaves the fleet's active users without a manager.
+func CloseForDeletion(tx *gorm.DB, user User, now time.Time) error {
+	if err := lockFleet(tx, user.FleetID); err != nil {
+		return err
+	}
+	err := tx.Model(&User{ID: user.ID}).Updates(map[string]any{
+		"email": nil, "password_hash": "", "deactivated_at": now, "deletion_requested_at": now,
+	}).Error
+	if err != nil {
+		return fmt.Errorf("close account of user %s: %w", user.ID, err)
+	}
+	return requireManagerForActiveUsers(tx, user.FleetID)
 }
 
 // lockFleet serializes membership changes, so that two managers cannot remove each other.

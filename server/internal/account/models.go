@@ -51,19 +51,22 @@ type User struct {
 	Locale        contract.Locale
 	TokenVersion  int
 	DeactivatedAt *time.Time
-	CreatedAt     time.Time
+	// DeletionRequestedAt starts the retention period of the user's legal records.
+	DeletionRequestedAt *time.Time
+	CreatedAt           time.Time
 }
 
 // ToContract returns the user without credentials.
 func (user User) ToContract() contract.User {
 	return contract.User{
-		ID:          user.ID,
-		Role:        user.Role,
-		DisplayName: user.DisplayName,
-		Email:       user.Email,
-		LicenceNo:   user.LicenceNo,
-		Locale:      user.Locale,
-		Active:      user.DeactivatedAt == nil,
-		CreatedAt:   user.CreatedAt,
+		ID:                  user.ID,
+		Role:                user.Role,
+		DisplayName:         user.DisplayName,
+		Email:               user.Email,
+		LicenceNo:           user.LicenceNo,
+		Locale:              user.Locale,
+		Active:              user.DeactivatedAt == nil,
+		CreatedAt:           user.CreatedAt,
+		DeletionRequestedAt: user.DeletionRequestedAt,
 	}
 }

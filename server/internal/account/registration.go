@@ -11,7 +11,6 @@ import (
 	"gorm.io/gorm"
 
 	"dutyline/server/internal/apperror"
-	"dutyline/server/internal/auth"
 	"dutyline/server/internal/contract"
 	"dutyline/server/internal/realtime"
 )
@@ -21,8 +20,8 @@ type FleetCreationHook func(tx *gorm.DB, fleetID uuid.UUID, locale contract.Loca
 
 // CreateFleet creates a fleet and its first manager.
 func (service Service) CreateFleet(ctx context.Context, request contract.CreateFleetRequest, hooks []FleetCreationHook) (contract.Session, error) {
-	if _, err := auth.LoadLocation(request.Timezone); err != nil || request.Timezone == "Local" {
-		return contract.Session{}, apperror.NewInvalidField("timezone", "enum", "timezone %q is not an IANA name", request.Timezone)
+	if err := validateTimezone(request.Timezone); err != nil {
+		return contract.Session{}, err
 	}
 	fleet := Fleet{
 		ID:            uuid.New(),
@@ -77,7 +76,7 @@ func (service Service) JoinFleet(ctx context.Context, request contract.JoinFleet
 	if err := insertUser(db, driver); err != nil {
 		return contract.Session{}, err
 	}
-	service.Realtime.PublishChange(ctx, realtime.ToManagers(fleet.ID), "Users")
+	service.Realtime.PublishChange(ctx, realtime.ToManagers(fleet.ID), "Users", "Overview")
 	return service.createSession(ctx, driver)
 }
 

@@ -76,3 +76,21 @@ func (server *Server) UpdateMembership(ctx context.Context, request contract.Upd
 	user, err := server.accounts.UpdateMembership(ctx, auth.GetCaller(ctx).FleetID, request.UserID, *request.Body)
 	return contract.UpdateMembership200JSONResponse(user), err
 }
+
+// ChangePassword implements PUT /me/password.
+func (server *Server) ChangePassword(ctx context.Context, request contract.ChangePasswordRequestObject) (contract.ChangePasswordResponseObject, error) {
+	session, err := server.accounts.ChangePassword(ctx, auth.GetCaller(ctx).UserID, *request.Body)
+	return contract.ChangePassword200JSONResponse(session), err
+}
+
+// GetFleetDetails implements GET /fleet.
+func (server *Server) GetFleetDetails(ctx context.Context, _ contract.GetFleetDetailsRequestObject) (contract.GetFleetDetailsResponseObject, error) {
+	details, err := server.accounts.GetFleetDetails(ctx, auth.GetCaller(ctx).FleetID)
+	return contract.GetFleetDetails200JSONResponse(details), err
+}
+
+// UpdateFleetDetails implements PUT /fleet.
+func (server *Server) UpdateFleetDetails(ctx context.Context, request contract.UpdateFleetDetailsRequestObject) (contract.UpdateFleetDetailsResponseObject, error) {
+	fleet, err := server.accounts.UpdateFleetDetails(ctx, auth.GetCaller(ctx).FleetID, *request.Body)
+	return contract.UpdateFleetDetails200JSONResponse(fleet), err
+}

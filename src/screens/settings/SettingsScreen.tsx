@@ -9,19 +9,14 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { joinDetails } from '../../domain/text';
 import { useAccount } from '../../hooks/useServices';
-import { useSignOut } from '../../hooks/useSignOut';
-import { useAppSelector } from '../../store/hooks';
-import { selectQueuedRecords, selectRejectedRecords } from '../../store/recordSelectors';
+import { PinSettingsRow } from '../report/components/PinSettingsRow';
+import { AccountRows } from './components/AccountRows';
 import { PreferenceRows } from './components/PreferenceRows';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, fleet } = useAccount();
-  const signOut = useSignOut();
-  const unsentCount = useAppSelector(
-    state => selectQueuedRecords(state).length + selectRejectedRecords(state).length,
-  );
   return (
     <Screen header={<TabHeader title={t('common.tabs.Settings')} />}>
       <RowGroup>
@@ -32,26 +27,24 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('Profile')}
         />
       </RowGroup>
+      {user.role === 'manager' && (
+        <>
+          <SectionTitle>{t('settings.fleet')}</SectionTitle>
+          <RowGroup>
+            <ListRow icon="business-outline" tone="info" title={t('settings.fleetDetails')} onPress={() => navigation.navigate('FleetDetails')} />
+            <ListRow icon="download-outline" tone="success" title={t('audit.title')} subtitle={t('audit.hint')} onPress={() => navigation.navigate('AuditExport')} />
+          </RowGroup>
+        </>
+      )}
       <SectionTitle>{t('settings.preferences')}</SectionTitle>
       <PreferenceRows />
-      <SectionTitle>{t('settings.account')}</SectionTitle>
+      <SectionTitle>{t('settings.security')}</SectionTitle>
       <RowGroup>
-        <ListRow
-          icon="cloud-upload-outline"
-          tone={unsentCount > 0 ? 'warning' : 'success'}
-          title={t('sync.title')}
-          value={
-            unsentCount > 0 ? t('sync.unsentCount', { count: unsentCount }) : t('sync.upToDate')
-          }
-          onPress={() => navigation.navigate('Sync')}
-        />
-        <ListRow
-          icon="log-out-outline"
-          tone="danger"
-          title={t('settings.signOut')}
-          onPress={signOut}
-        />
+        {user.role === 'driver' && <PinSettingsRow />}
+        <ListRow icon="key-outline" tone="warning" title={t('settings.password.title')} onPress={() => navigation.navigate('ChangePassword')} />
       </RowGroup>
+      <SectionTitle>{t('settings.account')}</SectionTitle>
+      <AccountRows />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { useLocale } from '../../../hooks/useLocale';
 import { LANGUAGE_NAMES } from '../../../i18n';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { preferencesChanged, type Appearance } from '../../../store/preferencesSlice';
+import { NotificationSettingsRow } from '../../notifications/components/NotificationSettingsRow';
 
 const UNITS: DistanceUnit[] = ['mi', 'km'];
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
@@ -44,6 +45,7 @@ export function PreferenceRows(): ReactNode {
           value={t(`settings.appearances.${appearance}`)}
           onPress={() => setOpenSheet('appearance')}
         />
+        <NotificationSettingsRow />
       </RowGroup>
       {openSheet === 'language' && <LanguageSheet onClose={closeSheet} />}
       {openSheet === 'units' && (

@@ -1,0 +1,83 @@
+package overview
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"dutyline/server/internal/auth"
+	"dutyline/server/internal/certification"
+	"dutyline/server/internal/contract"
+	"dutyline/server/internal/logbook"
+)
+
+type driverRow struct {
+	ID            uuid.UUID
+	DisplayName   string
+	UnitNo        *string
+	LastContactAt *time.Time
+	PriorHours    contract.PriorHours `gorm:"serializer:json"`
+}
+
+// driverRecords is what the overview reads about one driver.
+type driverRecords struct {
+	driverRow
+	principal        auth.Principal
+	events           []logbook.DutyEvent
+	unsignedDayCount int
+}
+
+const driversQuery = `
+	SELECT users.id, users.display_name, vehicles.unit_no, sync_states.last_contact_at, prior_hours.payload AS prior_hours
+	FROM users
+	LEFT JOIN sync_states ON sync_states.user_id = users.id
+	LEFT JOIN LATERAL (SELECT payload FROM logbook_records WHERE driver_id = users.id AND kind = 'priorHours'
+		ORDER BY occurred_at DESC, id DESC LIMIT 1) prior_hours ON true
+	LEFT JOIN LATERAL (SELECT payload FROM logbook_records WHERE driver_id = users.id AND kind = 'vehicleSelection'
+		ORDER BY occurred_at DESC, id DESC LIMIT 1) selection ON true
+	LEFT JOIN vehicles ON vehicles.id = (selection.payload ->> 'vehicleId')::uuid
+	WHERE users.fleet_id = @fleet AND users.role = 'driver' AND users.deactivated_at IS NULL
+	ORDER BY lower(users.display_name), users.id`
+
+// eventsQuery selects, for each driver, the events from @since onward, the status change in force
+// at @since, and the edits that reach past it.
+const eventsQuery = `
+	SELECT events.driver_id, events.id, status, origin, start_at, end_at, occurred_at
+	FROM users, LATERAL (
+		SELECT * FROM duty_events WHERE driver_id = users.id AND start_at >= @since
+		UNION ALL (SELECT * FROM duty_events WHERE driver_id = users.id AND start_at < @since AND end_at IS NULL
+			ORDER BY start_at DESC, id DESC LIMIT 1)
+		UNION ALL SELECT * FROM duty_events WHERE driver_id = users.id AND start_at < @since AND end_at > @since
+	) events
+	WHERE users.fleet_id = @fleet AND users.role = 'driver' AND users.deactivated_at IS NULL
+	ORDER BY start_at, events.id`
+
+// loadDrivers returns the active drivers of the manager's fleet by name, each with 14 log days of events in order of start.
+func loadDrivers(db *gorm.DB, manager auth.Principal, now time.Time) ([]driverRecords, error) {
+	arguments := map[string]any{"fleet": manager.FleetID, "since": logbook.GetHistoryStart(now, manager.Location)}
+	var rows []driverRow
+	if err := db.Raw(driversQuery, arguments).Find(&rows).Error; err != nil {
+		return nil, fmt.Errorf("load drivers of fleet %s: %w", manager.FleetID, err)
+	}
+	var events []logbook.DutyEvent
+	if err := db.Raw(eventsQuery, arguments).Find(&events).Error; err != nil {
+		return nil, fmt.Errorf("load duty events of fleet %s: %w", manager.FleetID, err)
+	}
+	principals := lo.Map(rows, func(row driverRow, _ int) auth.Principal {
+		return auth.Principal{
+			UserID: row.ID, FleetID: manager.FleetID, Role: contract.RoleDriver, DisplayName: row.DisplayName,
+			Timezone: manager.Timezone, CycleRule: manager.CycleRule, Location: manager.Location,
+		}
+	})
+	unsignedDayCounts, err := certification.CountUnsignedDays(db, principals, now)
+	if err != nil {
+		return nil, err
+	}
+	eventsByDriverID := lo.GroupBy(events, func(event logbook.DutyEvent) uuid.UUID { return event.DriverID })
+	return lo.Map(rows, func(row driverRow, index int) driverRecords {
+		return driverRecords{row, principals[index], eventsByDriverID[row.ID], unsignedDayCounts[row.ID]}
+	}), nil
+}

@@ -1,0 +1,30 @@
+import { createApiError } from '../api/apiError';
+import type { DeletionReceipt, DeletionRequest } from '../api/generated/endpoints';
+import { selectQueuedRecords, selectRejectedRecords } from '../store/recordSelectors';
+import { deleteLocalFiles } from './files/fileActions';
+import type { UserServices } from './types';
+import { deleteUserStorage } from './UserStorage';
+
+async function requireEverythingSent({ outbox, store }: UserServices): Promise<void> {
+  await outbox.flush();
+  const state = store.getState();
+  const unsentCount = selectQueuedRecords(state).length + selectRejectedRecords(state).length;
+  if (unsentCount > 0) {
+    throw createApiError('unsent_records', `${unsentCount} records are not on the server`);
+  }
+}
+
+/** Sends what is queued, asks the server to delete the account, signs out and wipes the user's data from the phone. */
+export async function deleteAccount(services: UserServices, request: DeletionRequest): Promise<DeletionReceipt> {
+  const { http, native, session, userId } = services;
+  await requireEverythingSent(services);
+  const { data: receipt } = await http.post<DeletionReceipt>('/me/deletion', request);
+  // Signing out first stops the background services, so that none writes after the wipe.
+  await session.signOut();
+  await Promise.all([
+    deleteLocalFiles(services),
+    native.keychain.removeSecret(`pin/${userId}`),
+    deleteUserStorage(native.storage, userId),
+  ]);
+  return receipt;
+}
