@@ -1,5 +1,6 @@
 import { createApiError } from '../api/apiError';
 import type { DeletionReceipt, DeletionRequest } from '../api/generated/endpoints';
+import { selectQueuedFiles } from '../store/fileSelectors';
 import { selectQueuedRecords, selectRejectedRecords } from '../store/recordSelectors';
 import { deleteLocalFiles } from './files/fileActions';
 import type { UserServices } from './types';
@@ -8,9 +9,9 @@ import { deleteUserStorage } from './UserStorage';
 async function requireEverythingSent({ outbox, store }: UserServices): Promise<void> {
   await outbox.flush();
   const state = store.getState();
-  const unsentCount = selectQueuedRecords(state).length + selectRejectedRecords(state).length;
+  const unsentCount = selectQueuedRecords(state).length + selectRejectedRecords(state).length + selectQueuedFiles(state).length;
   if (unsentCount > 0) {
-    throw createApiError('unsent_records', `${unsentCount} records are not on the server`);
+    throw createApiError('unsent_records', `${unsentCount} records and files are not on the server`);
   }
 }
 
