@@ -27,7 +27,8 @@ paths:
           in: query
           description: Comma-separated. Without it, the export covers every user, former ones included.
           explode: false
-          schema: { type: array, minItems: 1, maxItems: 50, items: { $ref: '#/components/schemas/Id' } }
+          schema:
+            { type: array, minItems: 1, maxItems: 50, items: { $ref: '#/components/schemas/Id' } }
       responses:
         '200':
           description: One row per record, by driver and then by time

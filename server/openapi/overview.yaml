@@ -63,7 +63,16 @@ components:
     AttentionKind:
       type: string
       enum:
-        [sos, violation, nearLimit, unsafeVehicle, drivingEdit, unsignedLogs, overdueTask, overdueCoaching]
+        [
+          sos,
+          violation,
+          nearLimit,
+          unsafeVehicle,
+          drivingEdit,
+          unsignedLogs,
+          overdueTask,
+          overdueCoaching,
+        ]
     AttentionItem:
       type: object
       required: [kind, recordId, name]
@@ -75,7 +84,8 @@ components:
           description: The SOS flag, vehicle or task; the driver for the other kinds
         name: { type: string, description: "The driver's name, or the vehicle's unit number" }
         title: { type: string, description: 'overdueTask: the task' }
-        occurredAt: { type: string, format: date-time, description: 'sos: raised; overdueTask: due' }
+        occurredAt:
+          { type: string, format: date-time, description: 'sos: raised; overdueTask: due' }
         date: { $ref: '#/components/schemas/LogDate' }
         violations: { type: array, items: { $ref: '#/components/schemas/ViolationType' } }
         clock: { $ref: '#/components/schemas/HoursClockName' }

@@ -14,7 +14,8 @@ paths:
       responses:
         '200':
           description: The request is recorded
-          content: { application/json: { schema: { $ref: '#/components/schemas/DeletionReceipt' } } }
+          content:
+            { application/json: { schema: { $ref: '#/components/schemas/DeletionReceipt' } } }
 components:
   schemas:
     DeletionRequest:

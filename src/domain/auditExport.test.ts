@@ -16,19 +16,29 @@ test.each([
   ['tooManyLogs', { content: 'logs', driverIds: listDriverIds(41) }],
   ['tooManyDrivers', { driverIds: listDriverIds(51) }],
 ])('reports %s', (expectedCode, changes) => {
-  expect(findAuditProblem({ ...SELECTION, ...changes }, FLEET_DRIVER_COUNT, TODAY).code).toBe(expectedCode);
+  expect(findAuditProblem({ ...SELECTION, ...changes }, FLEET_DRIVER_COUNT, TODAY).code).toBe(
+    expectedCode,
+  );
 });
 
 test('accepts 366 days for every driver of a large fleet', () => {
-  const selection = { ...SELECTION, from: '2025-06-10', driverIds: listDriverIds(FLEET_DRIVER_COUNT) };
+  const selection = {
+    ...SELECTION,
+    from: '2025-06-10',
+    driverIds: listDriverIds(FLEET_DRIVER_COUNT),
+  };
 
   expect(findAuditProblem(selection, FLEET_DRIVER_COUNT, TODAY)).toBeUndefined();
 });
 
 test('the path lists the chosen drivers', () => {
-  expect(buildAuditCsvPath(SELECTION)).toBe('/fleet/audit-export?dataset=dvirs&from=2026-06-01&to=2026-06-10&driverIds=a,b');
+  expect(buildAuditCsvPath(SELECTION)).toBe(
+    '/fleet/audit-export?dataset=dvirs&from=2026-06-01&to=2026-06-10&driverIds=a,b',
+  );
 });
 
 test('the path for a whole large fleet has no driver filter', () => {
-  expect(buildAuditCsvPath({ ...SELECTION, driverIds: listDriverIds(FLEET_DRIVER_COUNT) })).not.toContain('driverIds');
+  expect(
+    buildAuditCsvPath({ ...SELECTION, driverIds: listDriverIds(FLEET_DRIVER_COUNT) }),
+  ).not.toContain('driverIds');
 });

@@ -8,15 +8,25 @@ function buildDriver(status, remaining = {}, limitingClock = 'break') {
 }
 
 test('a distant break does not shorten the time to drive', () => {
-  expect(getTimeLeft(buildDriver('D'))).toEqual({ state: 'available', seconds: 11 * HOUR, fraction: 1 });
+  expect(getTimeLeft(buildDriver('D'))).toEqual({
+    state: 'available',
+    seconds: 11 * HOUR,
+    fraction: 1,
+  });
 });
 
 test('a break within an hour is a near limit', () => {
-  expect(getTimeLeft(buildDriver('D', { break: HOUR }))).toMatchObject({ state: 'nearLimit', seconds: HOUR });
+  expect(getTimeLeft(buildDriver('D', { break: HOUR }))).toMatchObject({
+    state: 'nearLimit',
+    seconds: HOUR,
+  });
 });
 
 test('a resting driver is never near a limit', () => {
-  expect(getTimeLeft(buildDriver('SB', { drive: 600 }, 'drive'))).toMatchObject({ state: 'available', seconds: 600 });
+  expect(getTimeLeft(buildDriver('SB', { drive: 600 }, 'drive'))).toMatchObject({
+    state: 'available',
+    seconds: 600,
+  });
 });
 
 test('a clock at zero leaves no time', () => {

@@ -20,13 +20,21 @@ export function getTimeLeft({ status, remaining, limitingClock }: DriverStatus):
     return { state: 'exhausted', seconds: 0, fraction: 0 };
   }
   const isNearLimit = !isRest(status) && limitingSeconds <= NEAR_LIMIT_SECONDS;
-  const seconds = isNearLimit ? limitingSeconds : Math.min(remaining.drive, remaining.window, remaining.cycle);
-  return { state: isNearLimit ? 'nearLimit' : 'available', seconds, fraction: seconds / DRIVE_LIMIT_SECONDS };
+  const seconds = isNearLimit
+    ? limitingSeconds
+    : Math.min(remaining.drive, remaining.window, remaining.cycle);
+  return {
+    state: isNearLimit ? 'nearLimit' : 'available',
+    seconds,
+    fraction: seconds / DRIVE_LIMIT_SECONDS,
+  };
 }
 
 /** Orders drivers by status, Driving first, and then by name. */
 export function sortByActivity(drivers: DriverStatus[]): DriverStatus[] {
   return [...drivers].sort(
-    (a, b) => STATUSES_BY_ACTIVITY.indexOf(a.status) - STATUSES_BY_ACTIVITY.indexOf(b.status) || a.displayName.localeCompare(b.displayName),
+    (a, b) =>
+      STATUSES_BY_ACTIVITY.indexOf(a.status) - STATUSES_BY_ACTIVITY.indexOf(b.status) ||
+      a.displayName.localeCompare(b.displayName),
   );
 }

@@ -49,7 +49,9 @@ test('makes no request while a record cannot be sent', async () => {
   phone.server.refuse('POST /sync', 500, 'internal_error');
   await phone.services.outbox.enqueue('priorHours', { days: [] });
 
-  await expect(deleteAccount(phone.services, REQUEST)).rejects.toMatchObject({ code: 'unsent_records' });
+  await expect(deleteAccount(phone.services, REQUEST)).rejects.toMatchObject({
+    code: 'unsent_records',
+  });
 
   expect(phone.server.requests.map(({ route }) => route)).not.toContain(DELETION_ROUTE);
 });

@@ -9,14 +9,23 @@ import { deleteUserStorage } from './UserStorage';
 async function requireEverythingSent({ outbox, store }: UserServices): Promise<void> {
   await outbox.flush();
   const state = store.getState();
-  const unsentCount = selectQueuedRecords(state).length + selectRejectedRecords(state).length + selectQueuedFiles(state).length;
+  const unsentCount =
+    selectQueuedRecords(state).length +
+    selectRejectedRecords(state).length +
+    selectQueuedFiles(state).length;
   if (unsentCount > 0) {
-    throw createApiError('unsent_records', `${unsentCount} records and files are not on the server`);
+    throw createApiError(
+      'unsent_records',
+      `${unsentCount} records and files are not on the server`,
+    );
   }
 }
 
 /** Sends what is queued, asks the server to delete the account, signs out and wipes the user's data from the phone. */
-export async function deleteAccount(services: UserServices, request: DeletionRequest): Promise<DeletionReceipt> {
+export async function deleteAccount(
+  services: UserServices,
+  request: DeletionRequest,
+): Promise<DeletionReceipt> {
   const { http, native, session, userId } = services;
   await requireEverythingSent(services);
   const { data: receipt } = await http.post<DeletionReceipt>('/me/deletion', request);

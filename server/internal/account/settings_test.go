@@ -10,8 +10,6 @@ import (
 	"dutyline/server/internal/testutil"
 )
 
-const newPassword = "a new password"
-
 func changePassword(client testutil.Client, currentPassword string) testutil.Response {
 	return client.Call(http.MethodPut, "/me/password", contract.ChangePasswordRequest{CurrentPassword: currentPassword, Password: newPassword})
 }

@@ -1,5 +1,11 @@
-import { AuditExportScreen, type AuditExportParams } from '../../screens/manager/audit/AuditExportScreen';
-import { DriverDetailScreen, type DriverDetailParams } from '../../screens/manager/drivers/DriverDetailScreen';
+import {
+  AuditExportScreen,
+  type AuditExportParams,
+} from '../../screens/manager/audit/AuditExportScreen';
+import {
+  DriverDetailScreen,
+  type DriverDetailParams,
+} from '../../screens/manager/drivers/DriverDetailScreen';
 import { AboutScreen } from '../../screens/settings/AboutScreen';
 import { ChangePasswordScreen } from '../../screens/settings/ChangePasswordScreen';
 import { DataDeletionScreen } from '../../screens/settings/DataDeletionScreen';
@@ -14,9 +20,18 @@ export type ConsoleParams = {
   FleetDetails: undefined;
 };
 
-const sharedRoutes = { About: AboutScreen, ChangePassword: ChangePasswordScreen, DataDeletion: DataDeletionScreen };
+const sharedRoutes = {
+  About: AboutScreen,
+  ChangePassword: ChangePasswordScreen,
+  DataDeletion: DataDeletionScreen,
+};
 
 export const consoleRoutes = {
   driver: sharedRoutes,
-  manager: { ...sharedRoutes, AuditExport: AuditExportScreen, DriverDetail: DriverDetailScreen, FleetDetails: FleetDetailsScreen },
+  manager: {
+    ...sharedRoutes,
+    AuditExport: AuditExportScreen,
+    DriverDetail: DriverDetailScreen,
+    FleetDetails: FleetDetailsScreen,
+  },
 };

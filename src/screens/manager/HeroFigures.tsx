@@ -12,9 +12,20 @@ export function HeroFigures({ figures }: { figures: Figure[] }): ReactNode {
   return (
     <Row gap="none" align="stretch">
       {figures.map(({ label, value }, index) => (
-        <Column key={label} accessible gap="none" align="center" fill style={[{ borderColor: colors.heroOverlay }, index > 0 && styles.divided]}>
-          <AppText variant="title" color="onHero" isNumeric maxFontSizeMultiplier={1.1}>{value}</AppText>
-          <AppText variant="small" color="onHeroMuted" align="center" maxFontSizeMultiplier={1.1}>{label}</AppText>
+        <Column
+          key={label}
+          accessible
+          gap="none"
+          align="center"
+          fill
+          style={[{ borderColor: colors.heroOverlay }, index > 0 && styles.divided]}
+        >
+          <AppText variant="title" color="onHero" isNumeric maxFontSizeMultiplier={1.1}>
+            {value}
+          </AppText>
+          <AppText variant="small" color="onHeroMuted" align="center" maxFontSizeMultiplier={1.1}>
+            {label}
+          </AppText>
         </Column>
       ))}
     </Row>

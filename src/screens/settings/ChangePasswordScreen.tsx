@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useChangePasswordMutation, type ChangePasswordRequest } from '../../api/generated/endpoints';
+import {
+  useChangePasswordMutation,
+  type ChangePasswordRequest,
+} from '../../api/generated/endpoints';
 import { fieldRules } from '../../api/generated/fieldRules';
 import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -19,16 +22,35 @@ export function ChangePasswordScreen(): ReactNode {
   const { session } = useRuntime();
   const showToast = useToast();
   const [changePassword] = useChangePasswordMutation();
-  const form = useForm<ChangePasswordRequest>({ defaultValues: { currentPassword: '', password: '' } });
+  const form = useForm<ChangePasswordRequest>({
+    defaultValues: { currentPassword: '', password: '' },
+  });
   const submission = useSubmit(form, async values => {
     await session.start(await changePassword(values).unwrap());
     showToast({ tone: 'success', message: t('settings.password.changed') });
     navigation.goBack();
   });
   return (
-    <FormScreen title={t('settings.password.title')} submitLabel={t('common.save')} submission={submission}>
-      <FormTextField control={form.control} name="currentPassword" rule={rules.currentPassword} kind="password" label={t('settings.password.current')} />
-      <FormTextField control={form.control} name="password" rule={rules.password} kind="newPassword" label={t('auth.newPassword')} hint={t('auth.passwordHint', rules.password)} />
+    <FormScreen
+      title={t('settings.password.title')}
+      submitLabel={t('common.save')}
+      submission={submission}
+    >
+      <FormTextField
+        control={form.control}
+        name="currentPassword"
+        rule={rules.currentPassword}
+        kind="password"
+        label={t('settings.password.current')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        rule={rules.password}
+        kind="newPassword"
+        label={t('auth.newPassword')}
+        hint={t('auth.passwordHint', rules.password)}
+      />
       <Banner tone="info" icon="phone-portrait-outline" title={t('settings.password.notice')} />
     </FormScreen>
   );

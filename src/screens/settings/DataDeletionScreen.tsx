@@ -35,24 +35,59 @@ export function DataDeletionScreen(): ReactNode {
     });
     if (isConfirmed) {
       const { purgeAt } = await deleteAccount(services, request);
-      showToast({ tone: 'success', message: t('settings.deletion.done', { date: format.date(purgeAt) }) });
+      showToast({
+        tone: 'success',
+        message: t('settings.deletion.done', { date: format.date(purgeAt) }),
+      });
     }
   });
   const footer = (
     <>
       <ErrorBanner error={submission.error} />
-      <Button variant="danger" label={t('settings.deletion.title')} isLoading={submission.isSubmitting} onPress={submission.submit} />
+      <Button
+        variant="danger"
+        label={t('settings.deletion.title')}
+        isLoading={submission.isSubmitting}
+        onPress={submission.submit}
+      />
     </>
   );
   return (
     <Screen header={<StackHeader title={t('settings.deletion.title')} />} footer={footer}>
-      <Banner tone="warning" icon="warning-outline" title={t('settings.deletion.warningTitle')} message={t('settings.deletion.warningMessage', { fleetName: fleet.name })} />
+      <Banner
+        tone="warning"
+        icon="warning-outline"
+        title={t('settings.deletion.warningTitle')}
+        message={t('settings.deletion.warningMessage', { fleetName: fleet.name })}
+      />
       <RowGroup>
-        <ListRow icon="trash-outline" tone="danger" title={t('settings.deletion.nowTitle')} subtitle={t('settings.deletion.nowMessage')} />
-        <ListRow icon="time-outline" tone="info" title={t('settings.deletion.laterTitle')} subtitle={t('settings.deletion.laterMessage')} />
-        {user.role === 'driver' && <ListRow icon="construct-outline" title={t('settings.deletion.defectsTitle')} subtitle={t('settings.deletion.defectsMessage')} />}
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title={t('settings.deletion.nowTitle')}
+          subtitle={t('settings.deletion.nowMessage')}
+        />
+        <ListRow
+          icon="time-outline"
+          tone="info"
+          title={t('settings.deletion.laterTitle')}
+          subtitle={t('settings.deletion.laterMessage')}
+        />
+        {user.role === 'driver' && (
+          <ListRow
+            icon="construct-outline"
+            title={t('settings.deletion.defectsTitle')}
+            subtitle={t('settings.deletion.defectsMessage')}
+          />
+        )}
       </RowGroup>
-      <FormTextField control={form.control} name="password" rule={fieldRules.DeletionRequest.password} kind="password" label={t('auth.password')} />
+      <FormTextField
+        control={form.control}
+        name="password"
+        rule={fieldRules.DeletionRequest.password}
+        kind="password"
+        label={t('auth.password')}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useGetFleetDetailsQuery, useUpdateFleetDetailsMutation, type FleetDetails } from '../../api/generated/endpoints';
+import {
+  useGetFleetDetailsQuery,
+  useUpdateFleetDetailsMutation,
+  type FleetDetails,
+} from '../../api/generated/endpoints';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { FleetFields, type FleetValues } from '../../components/FleetFields';
@@ -31,17 +35,31 @@ function FleetDetailsForm({ fleet, hasLogs }: FleetDetails): ReactNode {
     leaveScreen();
   });
   return (
-    <FormScreen title={t('settings.fleetDetails')} submitLabel={t('common.save')} submission={submission}>
+    <FormScreen
+      title={t('settings.fleetDetails')}
+      submitLabel={t('common.save')}
+      submission={submission}
+    >
       <FormProvider {...form}>
         <FleetFields hasFixedLogRules={hasLogs} />
       </FormProvider>
       {hasLogs && (
         <>
           <RowGroup>
-            <ListRow icon="lock-closed-outline" title={describeTimezone(t, timezone)} subtitle={t('auth.timezone')} />
-            <ListRow icon="lock-closed-outline" title={t(`common.cycleRules.${cycleRule}`)} subtitle={t('auth.cycleRule')} />
+            <ListRow
+              icon="lock-closed-outline"
+              title={describeTimezone(t, timezone)}
+              subtitle={t('auth.timezone')}
+            />
+            <ListRow
+              icon="lock-closed-outline"
+              title={t(`common.cycleRules.${cycleRule}`)}
+              subtitle={t('auth.cycleRule')}
+            />
           </RowGroup>
-          <AppText variant="caption" color="muted">{t('settings.logRulesFixed')}</AppText>
+          <AppText variant="caption" color="muted">
+            {t('settings.logRulesFixed')}
+          </AppText>
         </>
       )}
     </FormScreen>

@@ -31,8 +31,19 @@ export function SettingsScreen(): ReactNode {
         <>
           <SectionTitle>{t('settings.fleet')}</SectionTitle>
           <RowGroup>
-            <ListRow icon="business-outline" tone="info" title={t('settings.fleetDetails')} onPress={() => navigation.navigate('FleetDetails')} />
-            <ListRow icon="download-outline" tone="success" title={t('audit.title')} subtitle={t('audit.hint')} onPress={() => navigation.navigate('AuditExport')} />
+            <ListRow
+              icon="business-outline"
+              tone="info"
+              title={t('settings.fleetDetails')}
+              onPress={() => navigation.navigate('FleetDetails')}
+            />
+            <ListRow
+              icon="download-outline"
+              tone="success"
+              title={t('audit.title')}
+              subtitle={t('audit.hint')}
+              onPress={() => navigation.navigate('AuditExport')}
+            />
           </RowGroup>
         </>
       )}
@@ -41,7 +52,12 @@ export function SettingsScreen(): ReactNode {
       <SectionTitle>{t('settings.security')}</SectionTitle>
       <RowGroup>
         {user.role === 'driver' && <PinSettingsRow />}
-        <ListRow icon="key-outline" tone="warning" title={t('settings.password.title')} onPress={() => navigation.navigate('ChangePassword')} />
+        <ListRow
+          icon="key-outline"
+          tone="warning"
+          title={t('settings.password.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
       </RowGroup>
       <SectionTitle>{t('settings.account')}</SectionTitle>
       <AccountRows />

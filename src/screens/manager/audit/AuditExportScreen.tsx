@@ -26,9 +26,13 @@ export function AuditExportScreen({ route }: StaticScreenProps<AuditExportParams
   const { t } = useTranslation();
   const { timezone } = useAccount().fleet;
   const driverId = route.params?.driverId;
-  const { selection, updateSelection, problem, submission } = useAuditExport(driverId ? [driverId] : []);
+  const { selection, updateSelection, problem, submission } = useAuditExport(
+    driverId ? [driverId] : [],
+  );
   const describeProblem = (field: AuditProblem['field']): string | undefined =>
-    problem?.field === field ? t(`audit.problems.${problem.code}`, { limit: problem.limit }) : undefined;
+    problem?.field === field
+      ? t(`audit.problems.${problem.code}`, { limit: problem.limit })
+      : undefined;
   return (
     <FormScreen title={t('audit.title')} submitLabel={t('audit.submit')} submission={submission}>
       <DriverPickerField

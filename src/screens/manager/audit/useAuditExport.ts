@@ -1,6 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useListUsersQuery } from '../../../api/generated/endpoints';
-import { findAuditProblem, type AuditProblem, type AuditSelection } from '../../../domain/auditExport';
+import {
+  findAuditProblem,
+  type AuditProblem,
+  type AuditSelection,
+} from '../../../domain/auditExport';
 import { addDays, getLogDate } from '../../../domain/logDay';
 import { useNow } from '../../../hooks/useNow';
 import { useAccount, useUserServices } from '../../../hooks/useServices';
@@ -22,10 +26,19 @@ export function useAuditExport(initialDriverIds: string[]): AuditExport {
   const today = getLogDate(useNow(60), useAccount().fleet.timezone);
   const users = useListUsersQuery().data ?? [];
   const form = useForm<AuditSelection>({
-    defaultValues: { content: 'logs', driverIds: initialDriverIds, from: addDays(today, 1 - DEFAULT_DAY_COUNT), to: today },
+    defaultValues: {
+      content: 'logs',
+      driverIds: initialDriverIds,
+      from: addDays(today, 1 - DEFAULT_DAY_COUNT),
+      to: today,
+    },
   });
   const selection = form.watch();
-  const problem = findAuditProblem(selection, users.filter(user => user.role === 'driver').length, today);
+  const problem = findAuditProblem(
+    selection,
+    users.filter(user => user.role === 'driver').length,
+    today,
+  );
   const submission = useSubmit(form, async () => {
     if (!problem) {
       await shareAuditExport(services, selection, users);

@@ -23,9 +23,20 @@ function DriverActions({ user }: { user: User }): ReactNode {
   const driverId = user.id;
   return (
     <Row>
-      <Button fill variant="secondary" icon="download-outline" label={t('drivers.export')} onPress={() => navigation.navigate('AuditExport', { driverId })} />
+      <Button
+        fill
+        variant="secondary"
+        icon="download-outline"
+        label={t('drivers.export')}
+        onPress={() => navigation.navigate('AuditExport', { driverId })}
+      />
       {user.active && user.role === 'driver' && (
-        <Button fill icon="chatbubble-outline" label={t('drivers.message')} onPress={() => navigation.navigate('Conversation', { driverId })} />
+        <Button
+          fill
+          icon="chatbubble-outline"
+          label={t('drivers.message')}
+          onPress={() => navigation.navigate('Conversation', { driverId })}
+        />
       )}
     </Row>
   );
@@ -42,14 +53,33 @@ export function DriverDetailScreen({ route }: StaticScreenProps<DriverDetailPara
     <StackHeader
       title={user?.displayName ?? t('common.roles.driver')}
       subtitle={user?.licenceNo ? t('drivers.licence', { licenceNo: user.licenceNo }) : user?.email}
-      action={user && !user.deletionRequestedAt && <IconButton icon="ellipsis-horizontal" accessibilityLabel={t('drivers.manage')} onPress={() => setIsManaging(true)} />}
+      action={
+        user &&
+        !user.deletionRequestedAt && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            accessibilityLabel={t('drivers.manage')}
+            onPress={() => setIsManaging(true)}
+          />
+        )
+      }
     />
   );
   if (!user) {
     return (
       <Screen header={header}>
         <QueryView query={query}>
-          {() => query.isFetching ? <Skeleton /> : <EmptyState icon="person-outline" tone="neutral" title={t('common.errorCodes.not_found')} />}
+          {() =>
+            query.isFetching ? (
+              <Skeleton />
+            ) : (
+              <EmptyState
+                icon="person-outline"
+                tone="neutral"
+                title={t('common.errorCodes.not_found')}
+              />
+            )
+          }
         </QueryView>
       </Screen>
     );
@@ -57,7 +87,12 @@ export function DriverDetailScreen({ route }: StaticScreenProps<DriverDetailPara
   return (
     <Screen header={header} footer={<DriverActions user={user} />} onRefresh={refreshAll}>
       <DriverSummary user={user} />
-      <DriverRecords key={driverId} driverId={driverId} initialSection={section} initialDate={date} />
+      <DriverRecords
+        key={driverId}
+        driverId={driverId}
+        initialSection={section}
+        initialDate={date}
+      />
       {isManaging && <MembershipSheet user={user} onClose={() => setIsManaging(false)} />}
     </Screen>
   );

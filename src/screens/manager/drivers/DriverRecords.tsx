@@ -15,7 +15,11 @@ export type DriverSectionName = (typeof SECTION_NAMES)[number];
 
 type Props = { driverId: string; initialSection?: DriverSectionName; initialDate?: LogDate };
 
-export function DriverRecords({ driverId, initialSection = 'logs', initialDate }: Props): ReactNode {
+export function DriverRecords({
+  driverId,
+  initialSection = 'logs',
+  initialDate,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [section, setSection] = useState(initialSection);
   return (

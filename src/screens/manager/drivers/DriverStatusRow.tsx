@@ -19,7 +19,13 @@ import { describeTimeLeft } from './describeTimeLeft';
 const TEXT_COLORS = { available: 'text', nearLimit: 'warning', exhausted: 'danger' } as const;
 
 /** A driver's status, vehicle, last contact and time left. It opens the driver's page. */
-export function DriverStatusRow({ driver, now }: { driver: DriverStatus; now: UnixSeconds }): ReactNode {
+export function DriverStatusRow({
+  driver,
+  now,
+}: {
+  driver: DriverStatus;
+  now: UnixSeconds;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -31,25 +37,38 @@ export function DriverStatusRow({ driver, now }: { driver: DriverStatus; now: Un
     unitNo && t('common.unit', { unitNo }),
     lastContactAt ? format.timeAgo(lastContactAt, now) : t('drivers.noContact'),
   );
-  const unsignedLogs = unsignedDayCount > 0 && t('drivers.unsignedLogs', { count: unsignedDayCount });
+  const unsignedLogs =
+    unsignedDayCount > 0 && t('drivers.unsignedLogs', { count: unsignedDayCount });
   return (
     <Touchable
-      accessibilityLabel={[displayName, statusLabel, timeLeft, details, unsignedLogs].filter(Boolean).join(', ')}
+      accessibilityLabel={[displayName, statusLabel, timeLeft, details, unsignedLogs]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('DriverDetail', { driverId })}
     >
       <Row padding="md">
         <Avatar name={displayName} />
         <Column gap="xs" fill>
           <Row gap="sm" justify="space-between">
-            <AppText variant="strong" style={styles.name}>{displayName}</AppText>
+            <AppText variant="strong" style={styles.name}>
+              {displayName}
+            </AppText>
             <Chip label={statusLabel} tone={dutyColors[status].tone} />
           </Row>
           <Row gap="none" justify="space-between" wrap style={styles.details}>
-            <AppText variant="caption" color="muted">{details}</AppText>
-            <AppText variant="label" isNumeric color={driver.readyAt ? 'text' : TEXT_COLORS[state]}>{timeLeft}</AppText>
+            <AppText variant="caption" color="muted">
+              {details}
+            </AppText>
+            <AppText variant="label" isNumeric color={driver.readyAt ? 'text' : TEXT_COLORS[state]}>
+              {timeLeft}
+            </AppText>
           </Row>
           <ProgressBar fraction={fraction} color={state === 'nearLimit' ? 'warning' : 'accent'} />
-          {unsignedLogs && <AppText variant="caption" color="muted">{unsignedLogs}</AppText>}
+          {unsignedLogs && (
+            <AppText variant="caption" color="muted">
+              {unsignedLogs}
+            </AppText>
+          )}
         </Column>
       </Row>
     </Touchable>

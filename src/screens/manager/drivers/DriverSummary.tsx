@@ -26,17 +26,26 @@ function ClocksCard({ driver }: { driver: DriverStatus }): ReactNode {
     <HeroCard>
       <Column gap="xs">
         <Row gap="sm" justify="space-between" wrap>
-          <AppText variant="heading" color="onHero">{describeTimeLeft(t, format, driver, now)}</AppText>
+          <AppText variant="heading" color="onHero">
+            {describeTimeLeft(t, format, driver, now)}
+          </AppText>
           <Chip label={t(`common.statuses.${status}`)} tone={dutyColors[status].tone} />
         </Row>
         <AppText variant="caption" color="onHeroMuted">
           {joinDetails(
             unitNo && t('common.unit', { unitNo }),
-            lastContactAt ? t('drivers.lastContact', { time: format.timeAgo(lastContactAt, now) }) : t('drivers.noContact'),
+            lastContactAt
+              ? t('drivers.lastContact', { time: format.timeAgo(lastContactAt, now) })
+              : t('drivers.noContact'),
           )}
         </AppText>
       </Column>
-      <HeroFigures figures={CLOCK_NAMES.map(name => ({ label: t(`hours.clocks.${name}`), value: formatDuration(remaining[name]) }))} />
+      <HeroFigures
+        figures={CLOCK_NAMES.map(name => ({
+          label: t(`hours.clocks.${name}`),
+          value: formatDuration(remaining[name]),
+        }))}
+      />
     </HeroCard>
   );
 }
@@ -58,13 +67,34 @@ export function DriverSummary({ user }: { user: User }): ReactNode {
   const format = useFormat();
   if (user.deletionRequestedAt) {
     const message = t('drivers.deletionMessage', { date: format.date(user.deletionRequestedAt) });
-    return <Banner tone="neutral" icon="trash-outline" title={t('drivers.deletionRequested')} message={message} />;
+    return (
+      <Banner
+        tone="neutral"
+        icon="trash-outline"
+        title={t('drivers.deletionRequested')}
+        message={message}
+      />
+    );
   }
   if (!user.active) {
-    return <Banner tone="neutral" icon="person-remove-outline" title={t('console.members.deactivated')} message={t('drivers.formerMessage')} />;
+    return (
+      <Banner
+        tone="neutral"
+        icon="person-remove-outline"
+        title={t('console.members.deactivated')}
+        message={t('drivers.formerMessage')}
+      />
+    );
   }
   if (user.role === 'manager') {
-    return <Banner tone="info" icon="briefcase-outline" title={t('common.roles.manager')} message={t('drivers.managerMessage')} />;
+    return (
+      <Banner
+        tone="info"
+        icon="briefcase-outline"
+        title={t('common.roles.manager')}
+        message={t('drivers.managerMessage')}
+      />
+    );
   }
   return <LiveStatus driverId={user.id} />;
 }

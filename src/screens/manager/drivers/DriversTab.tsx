@@ -18,7 +18,9 @@ import { useDriverStatuses } from './useDriverStatuses';
 function listRows(drivers: DriverStatus[], users: User[], search: string): (DriverStatus | User)[] {
   const matchingUsers = users.filter(user => matchesSearch(search, user.displayName, user.email));
   return [
-    ...sortByActivity(drivers.filter(driver => matchesSearch(search, driver.displayName, driver.unitNo))),
+    ...sortByActivity(
+      drivers.filter(driver => matchesSearch(search, driver.displayName, driver.unitNo)),
+    ),
     ...matchingUsers.filter(user => user.active && user.role === 'manager'),
     ...matchingUsers.filter(user => !user.active),
   ];
@@ -47,7 +49,10 @@ export function DriversTab(): ReactNode {
     'driverId' in row ? (
       <DriverStatusRow driver={row} now={now} />
     ) : (
-      <MemberRow user={row} onPress={() => navigation.navigate('DriverDetail', { driverId: row.id })} />
+      <MemberRow
+        user={row}
+        onPress={() => navigation.navigate('DriverDetail', { driverId: row.id })}
+      />
     );
   return (
     <>

@@ -13,7 +13,13 @@ export function MemberRow({ user, onPress }: { user: User; onPress(): void }): R
       leading={<Avatar name={user.displayName} />}
       title={user.displayName}
       subtitle={user.deletionRequestedAt ? t('drivers.deletionRequested') : user.email}
-      trailing={user.active ? <Chip tone="info" label={t(`common.roles.${user.role}`)} /> : <Chip label={t('console.members.deactivated')} />}
+      trailing={
+        user.active ? (
+          <Chip tone="info" label={t(`common.roles.${user.role}`)} />
+        ) : (
+          <Chip label={t('console.members.deactivated')} />
+        )
+      }
       onPress={onPress}
     />
   );

@@ -8,13 +8,22 @@ export function describeNearLimit(t: TFunction, clock: HoursClockName, seconds: 
   if (seconds === 0) {
     return t(`hours.exhausted.${clock}`);
   }
-  return t(clock === 'break' ? 'drivers.breakIn' : 'drivers.stopIn', { duration: formatDuration(seconds) });
+  return t(clock === 'break' ? 'drivers.breakIn' : 'drivers.stopIn', {
+    duration: formatDuration(seconds),
+  });
 }
 
-export function describeTimeLeft(t: TFunction, format: Formatters, driver: DriverStatus, now: UnixSeconds): string {
+export function describeTimeLeft(
+  t: TFunction,
+  format: Formatters,
+  driver: DriverStatus,
+  now: UnixSeconds,
+): string {
   if (driver.readyAt) {
     return t('drivers.readyAt', { time: format.nearbyTime(driver.readyAt, now) });
   }
   const { state, seconds } = getTimeLeft(driver);
-  return state === 'available' ? t('drivers.toDrive', { duration: formatDuration(seconds) }) : describeNearLimit(t, driver.limitingClock, seconds);
+  return state === 'available'
+    ? t('drivers.toDrive', { duration: formatDuration(seconds) })
+    : describeNearLimit(t, driver.limitingClock, seconds);
 }

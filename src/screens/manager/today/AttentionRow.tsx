@@ -23,26 +23,59 @@ const ICONS: Record<AttentionKind, { icon: IconName; tone: Tone }> = {
   overdueCoaching: { icon: 'school-outline', tone: 'cyan' },
 };
 
-function describeItem(t: TFunction, format: Formatters, item: AttentionItem, now: UnixSeconds): { title: string; subtitle: string } {
-  const { name, occurredAt, count = 0, violations = [], clock = 'drive', remainingSeconds = 0 } = item;
+function describeItem(
+  t: TFunction,
+  format: Formatters,
+  item: AttentionItem,
+  now: UnixSeconds,
+): { title: string; subtitle: string } {
+  const {
+    name,
+    occurredAt,
+    count = 0,
+    violations = [],
+    clock = 'drive',
+    remainingSeconds = 0,
+  } = item;
   const date = item.date && format.logDate(item.date, 'monthDay');
   switch (item.kind) {
     case 'sos':
-      return { title: t('today.items.sos', { name }), subtitle: joinDetails(t('today.items.sosWaiting'), occurredAt && format.timeAgo(occurredAt, now)) };
+      return {
+        title: t('today.items.sos', { name }),
+        subtitle: joinDetails(
+          t('today.items.sosWaiting'),
+          occurredAt && format.timeAgo(occurredAt, now),
+        ),
+      };
     case 'violation':
-      return { title: t('today.items.violation'), subtitle: joinDetails(name, date, ...violations.map(type => t(`today.violations.${type}`))) };
+      return {
+        title: t('today.items.violation'),
+        subtitle: joinDetails(name, date, ...violations.map(type => t(`today.violations.${type}`))),
+      };
     case 'nearLimit':
       return { title: describeNearLimit(t, clock, remainingSeconds), subtitle: name };
     case 'unsafeVehicle':
-      return { title: t('today.items.unsafeVehicle', { name }), subtitle: t('today.items.openDefects', { count }) };
+      return {
+        title: t('today.items.unsafeVehicle', { name }),
+        subtitle: t('today.items.openDefects', { count }),
+      };
     case 'drivingEdit':
       return { title: t('today.items.drivingEdit'), subtitle: joinDetails(name, date) };
     case 'unsignedLogs':
       return { title: t('drivers.unsignedLogs', { count }), subtitle: name };
     case 'overdueTask':
-      return { title: t('today.items.overdue', { title: item.title }), subtitle: joinDetails(name, occurredAt && t('today.items.due', { date: format.dateTime(occurredAt) })) };
+      return {
+        title: t('today.items.overdue', { title: item.title }),
+        subtitle: joinDetails(
+          name,
+          occurredAt && t('today.items.due', { date: format.dateTime(occurredAt) }),
+        ),
+      };
     case 'overdueCoaching':
-      return { title: t('today.items.overdueCoaching'), subtitle: joinDetails(name, t('today.items.due', { date })) };
+      return {
+        title: t('today.items.overdueCoaching'),
+        subtitle: joinDetails(name, t('today.items.due', { date })),
+      };
   }
 }
 
@@ -64,5 +97,7 @@ export function AttentionRow({ item, now }: { item: AttentionItem; now: UnixSeco
         return navigation.navigate('DriverDetail', { driverId: item.recordId, date: item.date });
     }
   };
-  return <ListRow {...ICONS[item.kind]} {...describeItem(t, format, item, now)} onPress={openItem} />;
+  return (
+    <ListRow {...ICONS[item.kind]} {...describeItem(t, format, item, now)} onPress={openItem} />
+  );
 }

@@ -12,7 +12,13 @@ import { DriverStatusRow } from '../drivers/DriverStatusRow';
 const VISIBLE_DRIVER_COUNT = 5;
 
 /** The drivers at the wheel who have the least time left. */
-export function DrivingList({ drivers, now }: { drivers: DriverStatus[]; now: UnixSeconds }): ReactNode {
+export function DrivingList({
+  drivers,
+  now,
+}: {
+  drivers: DriverStatus[];
+  now: UnixSeconds;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const visibleDrivers = drivers
@@ -26,8 +32,16 @@ export function DrivingList({ drivers, now }: { drivers: DriverStatus[]; now: Un
     <>
       <SectionTitle>{t('today.drivingNow')}</SectionTitle>
       <RowGroup>
-        {visibleDrivers.map(driver => <DriverStatusRow key={driver.driverId} driver={driver} now={now} />)}
-        <Button variant="text" label={t('today.allDrivers')} onPress={() => navigation.navigate('Tabs', { screen: 'Console', params: { tab: 'drivers' } })} />
+        {visibleDrivers.map(driver => (
+          <DriverStatusRow key={driver.driverId} driver={driver} now={now} />
+        ))}
+        <Button
+          variant="text"
+          label={t('today.allDrivers')}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Console', params: { tab: 'drivers' } })
+          }
+        />
       </RowGroup>
     </>
   );

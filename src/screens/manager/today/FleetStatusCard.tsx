@@ -9,17 +9,27 @@ import { HeroFigures } from '../HeroFigures';
 
 export function FleetStatusCard({ drivers }: { drivers: DriverStatus[] }): ReactNode {
   const { t } = useTranslation();
-  const countDrivers = (status: DutyStatus): number => drivers.filter(driver => driver.status === status).length;
+  const countDrivers = (status: DutyStatus): number =>
+    drivers.filter(driver => driver.status === status).length;
   const drivingCount = countDrivers('D');
   return (
     <HeroCard>
       <Column gap="none">
-        <AppText variant="caption" color="onHeroMuted">{t('today.fleetNow')}</AppText>
+        <AppText variant="caption" color="onHeroMuted">
+          {t('today.fleetNow')}
+        </AppText>
         <AppText variant="title" color="onHero">
-          {drivingCount > 0 ? t('today.drivingSummary', { count: drivingCount, total: drivers.length }) : t('today.nobodyDriving')}
+          {drivingCount > 0
+            ? t('today.drivingSummary', { count: drivingCount, total: drivers.length })
+            : t('today.nobodyDriving')}
         </AppText>
       </Column>
-      <HeroFigures figures={STATUSES_BY_ACTIVITY.map(status => ({ label: t(`common.statuses.${status}`), value: String(countDrivers(status)) }))} />
+      <HeroFigures
+        figures={STATUSES_BY_ACTIVITY.map(status => ({
+          label: t(`common.statuses.${status}`),
+          value: String(countDrivers(status)),
+        }))}
+      />
     </HeroCard>
   );
 }

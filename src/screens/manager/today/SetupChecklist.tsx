@@ -17,7 +17,11 @@ import type { LocalValueKey } from '../../../services/LocalValues';
 
 const IS_SETUP_HIDDEN: LocalValueKey<boolean> = { name: 'isSetupHidden' };
 
-const STEP_ICONS = { hasVehicles: 'bus-outline', hasDrivers: 'person-add-outline', hasAssignments: 'clipboard-outline' } as const;
+const STEP_ICONS = {
+  hasVehicles: 'bus-outline',
+  hasDrivers: 'person-add-outline',
+  hasAssignments: 'clipboard-outline',
+} as const;
 const STEP_NAMES = Object.keys(STEP_ICONS) as (keyof FleetSetup)[];
 
 type Props = { setup: FleetSetup };
@@ -30,14 +34,25 @@ function StepRow({ setup, step }: Props & { step: keyof FleetSetup }): ReactNode
     return <ListRow icon="checkmark" tone="success" title={title} subtitle={t('common.done')} />;
   }
   if (step === 'hasAssignments' && !setup.hasDrivers) {
-    return <ListRow icon="lock-closed-outline" title={title} subtitle={t('today.setup.needsDriver')} />;
+    return (
+      <ListRow icon="lock-closed-outline" title={title} subtitle={t('today.setup.needsDriver')} />
+    );
   }
   const actions = {
     hasVehicles: () => navigation.navigate('VehicleForm', {}),
     hasDrivers: () => navigation.navigate('Invite'),
-    hasAssignments: () => navigation.navigate('Tabs', { screen: 'Console', params: { tab: 'assign' } }),
+    hasAssignments: () =>
+      navigation.navigate('Tabs', { screen: 'Console', params: { tab: 'assign' } }),
   };
-  return <ListRow icon={STEP_ICONS[step]} tone="info" title={title} subtitle={t(`today.setup.${step}.hint`)} onPress={actions[step]} />;
+  return (
+    <ListRow
+      icon={STEP_ICONS[step]}
+      tone="info"
+      title={title}
+      subtitle={t(`today.setup.${step}.hint`)}
+      onPress={actions[step]}
+    />
+  );
 }
 
 /** The whole of Today for a fleet that no driver has joined. */
@@ -48,12 +63,24 @@ export function SetupChecklist({ setup }: Props): ReactNode {
     <>
       <HeroCard>
         <Column gap="none">
-          <AppText variant="title" color="onHero" role="heading">{t('today.setup.title')}</AppText>
-          <AppText color="onHeroMuted">{t('today.setup.progress', { done: doneCount, total: STEP_NAMES.length })}</AppText>
+          <AppText variant="title" color="onHero" role="heading">
+            {t('today.setup.title')}
+          </AppText>
+          <AppText color="onHeroMuted">
+            {t('today.setup.progress', { done: doneCount, total: STEP_NAMES.length })}
+          </AppText>
         </Column>
-        <ProgressBar fraction={doneCount / STEP_NAMES.length} color="heroSuccess" trackColor="heroOverlay" />
+        <ProgressBar
+          fraction={doneCount / STEP_NAMES.length}
+          color="heroSuccess"
+          trackColor="heroOverlay"
+        />
       </HeroCard>
-      <RowGroup>{STEP_NAMES.map(step => <StepRow key={step} setup={setup} step={step} />)}</RowGroup>
+      <RowGroup>
+        {STEP_NAMES.map(step => (
+          <StepRow key={step} setup={setup} step={step} />
+        ))}
+      </RowGroup>
     </>
   );
 }
@@ -72,8 +99,14 @@ export function RemainingSetup({ setup }: Props): ReactNode {
     <>
       <SectionTitle>{t('today.setup.title')}</SectionTitle>
       <RowGroup>
-        {steps.map(step => <StepRow key={step} setup={setup} step={step} />)}
-        <Button variant="text" label={t('today.setup.hide')} onPress={() => run(() => localValues.set(IS_SETUP_HIDDEN, true))} />
+        {steps.map(step => (
+          <StepRow key={step} setup={setup} step={step} />
+        ))}
+        <Button
+          variant="text"
+          label={t('today.setup.hide')}
+          onPress={() => run(() => localValues.set(IS_SETUP_HIDDEN, true))}
+        />
       </RowGroup>
     </>
   );

@@ -28,7 +28,9 @@ export function TodayScreen(): ReactNode {
       <Avatar name={user.displayName} />
       <Column gap="none" fill>
         <Greeting />
-        <AppText variant="caption" color="muted" numberOfLines={1}>{joinDetails(fleet.name, format.date(now))}</AppText>
+        <AppText variant="caption" color="muted" numberOfLines={1}>
+          {joinDetails(fleet.name, format.date(now))}
+        </AppText>
       </Column>
       <NotificationBell />
     </Row>

@@ -11,7 +11,9 @@ export function AccountRows(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const signOut = useSignOut();
-  const unsentCount = useAppSelector(state => selectQueuedRecords(state).length + selectRejectedRecords(state).length);
+  const unsentCount = useAppSelector(
+    state => selectQueuedRecords(state).length + selectRejectedRecords(state).length,
+  );
   return (
     <RowGroup>
       <ListRow
@@ -21,9 +23,19 @@ export function AccountRows(): ReactNode {
         value={unsentCount > 0 ? t('sync.unsentCount', { count: unsentCount }) : t('sync.upToDate')}
         onPress={() => navigation.navigate('Sync')}
       />
-      <ListRow icon="information-circle-outline" tone="info" title={t('settings.about.title')} onPress={() => navigation.navigate('About')} />
+      <ListRow
+        icon="information-circle-outline"
+        tone="info"
+        title={t('settings.about.title')}
+        onPress={() => navigation.navigate('About')}
+      />
       <ListRow icon="log-out-outline" title={t('settings.signOut')} onPress={signOut} />
-      <ListRow icon="trash-outline" tone="danger" title={t('settings.deletion.open')} onPress={() => navigation.navigate('DataDeletion')} />
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        title={t('settings.deletion.open')}
+        onPress={() => navigation.navigate('DataDeletion')}
+      />
     </RowGroup>
   );
 }

@@ -1,0 +1,140 @@
+import {
+  buildItem,
+  buildStatusChange,
+  callApi,
+  createDriver,
+  createManager,
+  createVehicle,
+  syncItems,
+} from './support/api';
+import {
+  chooseOption,
+  expect,
+  fillFields,
+  findText,
+  getSimulatorState,
+  openApp,
+  openTab,
+  pressButton,
+  test,
+} from './support/phone';
+
+async function createFleetWithDriver(status, minutesAgo, details = {}) {
+  const manager = await createManager();
+  const driver = await createDriver(manager, 'José Muñoz');
+  await syncItems(driver, [buildStatusChange(driver, status, minutesAgo, details)]);
+  return { manager, driver };
+}
+
+async function openDriverPage(page, manager) {
+  await openApp(page, manager);
+  await openTab(page, 'Console');
+  await pressButton(page, /^José Muñoz/);
+}
+
+async function waitForSharedFile(page) {
+  await expect.poll(async () => (await getSimulatorState(page)).sharedItems.length).toBe(1);
+  return (await getSimulatorState(page)).sharedItems[0];
+}
+
+test('adding a vehicle completes a step of the set-up checklist', async ({ page }) => {
+  await openApp(page, await createManager());
+
+  await pressButton(page, /^Add a vehicle/);
+  await fillFields(page, { 'Unit number': '214', 'License plate': 'OK 4TR-881' });
+  await pressButton(page, 'Save');
+
+  await expect(findText(page, '1 of 3 steps done')).toBeVisible();
+});
+
+test('a driver near a limit opens from Today', async ({ page }) => {
+  const { manager } = await createFleetWithDriver('D', 450);
+  await openApp(page, manager);
+
+  await pressButton(page, /^Break in 0:(29|30), José Muñoz/);
+
+  await expect(page.getByRole('heading', { name: 'José Muñoz' })).toBeVisible();
+});
+
+test('an SOS on Today opens the SOS tab', async ({ page }) => {
+  const { manager, driver } = await createFleetWithDriver('ON', 5);
+  await syncItems(driver, [buildItem(driver, 'sosFlag', {})]);
+  await openApp(page, manager);
+
+  await pressButton(page, /^SOS from José Muñoz, Not acknowledged/);
+
+  await expect(page.getByRole('tab', { name: 'SOS', selected: true })).toBeVisible();
+});
+
+test('the driver list shows a new status without a reload', async ({ page }) => {
+  const { manager, driver } = await createFleetWithDriver('ON', 5);
+  await openApp(page, manager);
+  await openTab(page, 'Console');
+  await expect(page.getByRole('button', { name: /^José Muñoz, On Duty/ })).toBeVisible();
+
+  await syncItems(driver, [buildStatusChange(driver, 'SB', 0)]);
+
+  await expect(page.getByRole('button', { name: /^José Muñoz, Sleeper/ })).toBeVisible({
+    timeout: 25_000,
+  });
+});
+
+test('the driver list is searched by unit number', async ({ page }) => {
+  const { manager, driver } = await createFleetWithDriver('ON', 5);
+  await createDriver(manager, 'Hana Kim');
+  const vehicle = await createVehicle(manager, '302');
+  await syncItems(driver, [buildItem(driver, 'vehicleSelection', { vehicleId: vehicle.id })]);
+  await openApp(page, manager);
+  await openTab(page, 'Console');
+
+  await page.getByPlaceholder('Search drivers').fill('302');
+
+  await expect(page.getByRole('button', { name: /^José Muñoz.*Unit 302/ })).toBeVisible();
+  await expect(findText(page, 'Hana Kim')).toBeHidden();
+});
+
+test('a driver is deactivated from their page', async ({ page }) => {
+  const { manager } = await createFleetWithDriver('ON', 5);
+  await openDriverPage(page, manager);
+
+  await pressButton(page, 'Manage access');
+  await pressButton(page, 'Deactivate');
+  await pressButton(page, 'Confirm');
+
+  await expect(findText(page, 'Their logs and inspections are kept.')).toBeVisible();
+});
+
+test("a former driver's duty events are shared as CSV", async ({ page }) => {
+  const { manager, driver } = await createFleetWithDriver('ON', 5, { note: '=1+1' });
+  await callApi(manager, 'PATCH', `/users/${driver.user.id}`, { active: false });
+  await openDriverPage(page, manager);
+
+  await pressButton(page, 'Export');
+  await chooseOption(page, 'Duty events (CSV)');
+  await pressButton(page, 'Create and share');
+
+  const { uri } = await waitForSharedFile(page);
+  expect(await page.evaluate(async url => (await fetch(url)).text(), uri)).toMatch(
+    /José Muñoz,.*,On Duty,.*,'=1\+1,/,
+  );
+});
+
+test("a driver's logs are shared as PDF", async ({ page }) => {
+  const { manager } = await createFleetWithDriver('ON', 5);
+  await openDriverPage(page, manager);
+
+  await pressButton(page, 'Export');
+  await pressButton(page, 'Create and share');
+
+  expect((await waitForSharedFile(page)).mimeType).toBe('application/pdf');
+});
+
+test('an export needs a driver', async ({ page }) => {
+  await openApp(page, await createManager());
+  await openTab(page, 'Settings');
+
+  await pressButton(page, /^Audit export/);
+  await pressButton(page, 'Create and share');
+
+  await expect(findText(page, 'Choose at least one driver.')).toBeVisible();
+});
