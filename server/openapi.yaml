@@ -150,6 +150,72 @@ paths:
                 $ref: "#/components/schemas/User"
         default:
           $ref: "#/components/responses/Error"
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Set a new password, and revoke the caller's earlier tokens
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      x-rate-limited: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChangePasswordRequest"
+      responses:
+        "200":
+          description: A session whose token lasts 30 days
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /fleet:
+    get:
+      operationId: getFleetDetails
+      summary: Read the fleet's details
+      tags:
+        - Fleet
+      security:
+        - bearerAuth:
+            - manager
+      responses:
+        "200":
+          description: The fleet
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FleetDetails"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateFleetDetails
+      summary: Replace the fleet's details
+      description: A changed `timezone` or `cycleRule` is a 409 once the fleet has logs.
+      tags:
+        - Fleet
+      security:
+        - bearerAuth:
+            - manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FleetDetailsRequest"
+      responses:
+        "200":
+          description: The saved fleet
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Fleet"
+        default:
+          $ref: "#/components/responses/Error"
   /fleet/invite-code:
     get:
       operationId: getInviteCode
@@ -254,6 +320,54 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Error"
+  /fleet/audit-export:
+    get:
+      operationId: exportAuditRecords
+      summary: Download duty events, violations or DVIRs as CSV
+      description: Streamed as UTF-8 with a byte order mark. Text that a spreadsheet would evaluate gets a
+        leading apostrophe. The range is inclusive and covers at most 366 log days.
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: dataset
+          in: query
+          required: true
+          example: dutyEvents
+          schema:
+            $ref: "#/components/schemas/AuditDataset"
+        - name: from
+          in: query
+          required: true
+          example: "2026-06-01"
+          schema:
+            $ref: "#/components/schemas/LogDate"
+        - name: to
+          in: query
+          required: true
+          example: "2026-06-10"
+          schema:
+            $ref: "#/components/schemas/LogDate"
+        - name: driverIds
+          in: query
+          description: Comma-separated. Without it, the export covers every user, former ones included.
+          explode: false
+          schema:
+            type: array
+            minItems: 1
+            maxItems: 50
+            items:
+              $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: One row per record, by driver and then by time
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
         default:
           $ref: "#/components/responses/Error"
   /health:
@@ -796,6 +910,50 @@ paths:
                 $ref: "#/components/schemas/NotificationPreferences"
         default:
           $ref: "#/components/responses/Error"
+  /fleet/driver-statuses:
+    get:
+      operationId: listDriverStatuses
+      summary: List the live status of the fleet's active drivers, by name
+      tags:
+        - Overview
+        - Users
+      security:
+        - bearerAuth:
+            - manager
+      responses:
+        "200":
+          description: The statuses
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/DriverStatus"
+        default:
+          $ref: "#/components/responses/Error"
+  /fleet/today:
+    get:
+      operationId: getFleetToday
+      summary: Read who is driving, and what needs a manager's attention
+      tags:
+        - Overview
+        - Users
+        - Vehicles
+        - Defects
+        - Tasks
+        - Sos
+      security:
+        - bearerAuth:
+            - manager
+      responses:
+        "200":
+          description: The fleet's day
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FleetToday"
+        default:
+          $ref: "#/components/responses/Error"
   /ready:
     get:
       operationId: getReadiness
@@ -832,6 +990,32 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/RealtimeEvent"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/deletion:
+    post:
+      operationId: requestDeletion
+      summary: Deactivate the caller's account and delete their data
+      description: Duty records and DVIRs, with the user's name and licence number, are purged six months
+        later. The last manager of a fleet with other active users gets a 409.
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      x-rate-limited: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DeletionRequest"
+      responses:
+        "200":
+          description: The request is recorded
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeletionReceipt"
         default:
           $ref: "#/components/responses/Error"
   /me/routes:
@@ -1499,6 +1683,11 @@ components:
       description: Letter case, spaces and hyphens are ignored
       minLength: 6
       maxLength: 20
+    Timezone:
+      type: string
+      description: An IANA name
+      minLength: 1
+      maxLength: 64
     LicenceNumber:
       type: string
       maxLength: 40
@@ -1530,6 +1719,7 @@ components:
           type: string
         email:
           type: string
+          description: Empty after a deletion request
         licenceNo:
           type: string
         locale:
@@ -1537,6 +1727,8 @@ components:
         active:
           type: boolean
         createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        deletionRequestedAt:
           $ref: "#/components/schemas/Timestamp"
     Fleet:
       type: object
@@ -1560,6 +1752,17 @@ components:
           type: string
         usdotNumber:
           type: string
+    FleetDetails:
+      type: object
+      required:
+        - fleet
+        - hasLogs
+      properties:
+        fleet:
+          $ref: "#/components/schemas/Fleet"
+        hasLogs:
+          type: boolean
+          description: Logs fix the time zone and the cycle rule
     Session:
       type: object
       required:
@@ -1583,6 +1786,10 @@ components:
       properties:
         inviteCode:
           type: string
+    CurrentPassword:
+      type: string
+      minLength: 1
+      maxLength: 72
     SignInRequest:
       type: object
       additionalProperties: false
@@ -1593,9 +1800,7 @@ components:
         email:
           $ref: "#/components/schemas/Email"
         password:
-          type: string
-          minLength: 1
-          maxLength: 72
+          $ref: "#/components/schemas/CurrentPassword"
     EmailRequest:
       type: object
       additionalProperties: false
@@ -1634,10 +1839,7 @@ components:
         fleetName:
           $ref: "#/components/schemas/Name"
         timezone:
-          type: string
-          description: An IANA name
-          minLength: 1
-          maxLength: 64
+          $ref: "#/components/schemas/Timezone"
         cycleRule:
           $ref: "#/components/schemas/CycleRule"
         officeAddress:
@@ -1695,6 +1897,42 @@ components:
           $ref: "#/components/schemas/Role"
         active:
           type: boolean
+    ChangePasswordRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - currentPassword
+        - password
+      properties:
+        currentPassword:
+          $ref: "#/components/schemas/CurrentPassword"
+        password:
+          $ref: "#/components/schemas/Password"
+    FleetDetailsRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - fleetName
+        - timezone
+        - cycleRule
+        - officeAddress
+      properties:
+        fleetName:
+          $ref: "#/components/schemas/Name"
+        timezone:
+          $ref: "#/components/schemas/Timezone"
+        cycleRule:
+          $ref: "#/components/schemas/CycleRule"
+        officeAddress:
+          $ref: "#/components/schemas/Address"
+        usdotNumber:
+          $ref: "#/components/schemas/UsdotNumber"
+    AuditDataset:
+      type: string
+      enum:
+        - dutyEvents
+        - violations
+        - dvirs
     Id:
       type: string
       format: uuid
@@ -2419,6 +2657,147 @@ components:
           type: string
         data:
           $ref: "#/components/schemas/PushData"
+    HoursClockName:
+      type: string
+      enum:
+        - break
+        - drive
+        - window
+        - cycle
+    DriverStatus:
+      type: object
+      description: The server's calculation from the records that the driver's phones have sent
+      required:
+        - driverId
+        - displayName
+        - status
+        - remaining
+        - limitingClock
+        - unsignedDayCount
+      properties:
+        driverId:
+          $ref: "#/components/schemas/Id"
+        displayName:
+          type: string
+        status:
+          $ref: "#/components/schemas/DutyStatus"
+        remaining:
+          $ref: "#/components/schemas/RemainingClocks"
+        limitingClock:
+          $ref: "#/components/schemas/HoursClockName"
+        readyAt:
+          type: string
+          format: date-time
+          description: When a resting driver with no time left may drive again
+        unitNo:
+          type: string
+          description: The selected vehicle
+        lastContactAt:
+          $ref: "#/components/schemas/Timestamp"
+        unsignedDayCount:
+          type: integer
+    RemainingClocks:
+      type: object
+      description: The seconds left under each limit. No clock is capped by another.
+      required:
+        - break
+        - drive
+        - window
+        - cycle
+      properties:
+        break:
+          type: integer
+          format: int64
+        drive:
+          type: integer
+          format: int64
+        window:
+          type: integer
+          format: int64
+        cycle:
+          type: integer
+          format: int64
+    FleetToday:
+      type: object
+      required:
+        - drivers
+        - attentionItems
+        - setup
+      properties:
+        drivers:
+          type: array
+          items:
+            $ref: "#/components/schemas/DriverStatus"
+        attentionItems:
+          type: array
+          description: Ordered by kind, most urgent first
+          items:
+            $ref: "#/components/schemas/AttentionItem"
+        setup:
+          $ref: "#/components/schemas/FleetSetup"
+    AttentionKind:
+      type: string
+      enum:
+        - sos
+        - violation
+        - nearLimit
+        - unsafeVehicle
+        - drivingEdit
+        - unsignedLogs
+        - overdueTask
+        - overdueCoaching
+    AttentionItem:
+      type: object
+      required:
+        - kind
+        - recordId
+        - name
+      properties:
+        kind:
+          $ref: "#/components/schemas/AttentionKind"
+        recordId:
+          type: string
+          format: uuid
+          description: The SOS flag, vehicle or task; the driver for the other kinds
+        name:
+          type: string
+          description: The driver's name, or the vehicle's unit number
+        title:
+          type: string
+          description: "overdueTask: the task"
+        occurredAt:
+          type: string
+          format: date-time
+          description: "sos: raised; overdueTask: due"
+        date:
+          $ref: "#/components/schemas/LogDate"
+        violations:
+          type: array
+          items:
+            $ref: "#/components/schemas/ViolationType"
+        clock:
+          $ref: "#/components/schemas/HoursClockName"
+        remainingSeconds:
+          type: integer
+          format: int64
+        count:
+          type: integer
+          description: "unsafeVehicle: open defects; unsignedLogs: days"
+    FleetSetup:
+      type: object
+      required:
+        - hasVehicles
+        - hasDrivers
+        - hasAssignments
+      properties:
+        hasVehicles:
+          type: boolean
+        hasDrivers:
+          type: boolean
+          description: Former drivers count
+        hasAssignments:
+          type: boolean
+          description: A task, route or training module
     Readiness:
       type: object
       required:
@@ -2561,6 +2940,21 @@ components:
           type: array
           items:
             type: string
+    DeletionRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - password
+      properties:
+        password:
+          $ref: "#/components/schemas/CurrentPassword"
+    DeletionReceipt:
+      type: object
+      required:
+        - purgeAt
+      properties:
+        purgeAt:
+          $ref: "#/components/schemas/Timestamp"
     RouteStatus:
       type: string
       enum:

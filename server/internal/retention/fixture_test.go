@@ -95,7 +95,7 @@ func (fleet fixture) createAssignments() {
 		"id": uuid.New(), "driverId": driverID, "type": "speeding", "severity": 2, "occurredAt": fleet.Now(),
 		"media": object{"fileId": createMarkedFile(manager, personalText), "kind": "image"},
 	})
-	moduleID := createRecord("/training/modules", object{"title": "Backing", "cards": []object{{"kind": "text", "body": "Get out and look."}}, "quiz": []object{}, "archived": false})
+	moduleID := createRecord("/training/modules", object{"title": "Backing", "cards": []object{{"kind": "text", "heading": "Before you back", "body": "Get out and look."}}, "quiz": []object{}})
 	for path, body := range map[string]object{
 		"/coaching-tasks": {"id": uuid.New(), "driverId": driverID, "note": personalText, "dueDate": "2026-06-12", "moduleId": moduleID},
 		"/kudos":          {"id": uuid.New(), "driverId": driverID, "text": personalText},

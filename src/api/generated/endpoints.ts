@@ -1,6 +1,7 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
   "Users",
+  "Fleet",
   "InviteCode",
   "Logbook",
   "Inspections",
@@ -10,10 +11,10 @@ export const addTagTypes = [
   "Messages",
   "Notifications",
   "NotificationPreferences",
-  "Routes",
-  "Sos",
-  "Forms",
   "Tasks",
+  "Sos",
+  "Routes",
+  "Forms",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -81,6 +82,31 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/me`, method: "PUT", body: queryArg }),
         invalidatesTags: ["Users"],
       }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "PUT",
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      getFleetDetails: build.query<
+        GetFleetDetailsApiResponse,
+        GetFleetDetailsApiArg
+      >({
+        query: () => ({ url: `/fleet` }),
+        providesTags: ["Fleet"],
+      }),
+      updateFleetDetails: build.mutation<
+        UpdateFleetDetailsApiResponse,
+        UpdateFleetDetailsApiArg
+      >({
+        query: (queryArg) => ({ url: `/fleet`, method: "PUT", body: queryArg }),
+        invalidatesTags: ["Fleet"],
+      }),
       getInviteCode: build.query<GetInviteCodeApiResponse, GetInviteCodeApiArg>(
         {
           query: () => ({ url: `/fleet/invite-code` }),
@@ -119,6 +145,21 @@ const injectedRtkApi = api
           body: queryArg.membershipRequest,
         }),
         invalidatesTags: ["Users"],
+      }),
+      exportAuditRecords: build.query<
+        ExportAuditRecordsApiResponse,
+        ExportAuditRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/audit-export`,
+          params: {
+            dataset: queryArg.dataset,
+            from: queryArg["from"],
+            to: queryArg.to,
+            driverIds: queryArg.driverIds,
+          },
+        }),
+        providesTags: [],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -310,6 +351,26 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["NotificationPreferences"],
       }),
+      listDriverStatuses: build.query<
+        ListDriverStatusesApiResponse,
+        ListDriverStatusesApiArg
+      >({
+        query: () => ({ url: `/fleet/driver-statuses` }),
+        providesTags: ["Overview", "Users"],
+      }),
+      getFleetToday: build.query<GetFleetTodayApiResponse, GetFleetTodayApiArg>(
+        {
+          query: () => ({ url: `/fleet/today` }),
+          providesTags: [
+            "Overview",
+            "Users",
+            "Vehicles",
+            "Defects",
+            "Tasks",
+            "Sos",
+          ],
+        },
+      ),
       getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
         query: () => ({ url: `/ready` }),
         providesTags: [],
@@ -322,6 +383,17 @@ const injectedRtkApi = api
           },
         }),
         providesTags: [],
+      }),
+      requestDeletion: build.mutation<
+        RequestDeletionApiResponse,
+        RequestDeletionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/deletion`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: [],
       }),
       listOwnRoutes: build.query<ListOwnRoutesApiResponse, ListOwnRoutesApiArg>(
         {
@@ -550,6 +622,15 @@ export type JoinFleetApiResponse =
 export type JoinFleetApiArg = JoinFleetRequest;
 export type UpdateProfileApiResponse = /** status 200 The saved user */ User;
 export type UpdateProfileApiArg = ProfileRequest;
+export type ChangePasswordApiResponse =
+  /** status 200 A session whose token lasts 30 days */ Session;
+export type ChangePasswordApiArg = ChangePasswordRequest;
+export type GetFleetDetailsApiResponse =
+  /** status 200 The fleet */ FleetDetails;
+export type GetFleetDetailsApiArg = void;
+export type UpdateFleetDetailsApiResponse =
+  /** status 200 The saved fleet */ Fleet;
+export type UpdateFleetDetailsApiArg = FleetDetailsRequest;
 export type GetInviteCodeApiResponse =
   /** status 200 The current invite code */ Invitation;
 export type GetInviteCodeApiArg = void;
@@ -564,6 +645,15 @@ export type UpdateMembershipApiResponse = /** status 200 The saved user */ User;
 export type UpdateMembershipApiArg = {
   userId: Id;
   membershipRequest: MembershipRequest;
+};
+export type ExportAuditRecordsApiResponse =
+  /** status 200 One row per record, by driver and then by time */ Blob;
+export type ExportAuditRecordsApiArg = {
+  dataset: AuditDataset;
+  from: LogDate;
+  to: LogDate;
+  /** Comma-separated. Without it, the export covers every user, former ones included. */
+  driverIds?: Id[];
 };
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
@@ -657,12 +747,21 @@ export type GetNotificationPreferencesApiArg = void;
 export type UpdateNotificationPreferencesApiResponse =
   /** status 200 The saved choices */ NotificationPreferences;
 export type UpdateNotificationPreferencesApiArg = NotificationPreferences;
+export type ListDriverStatusesApiResponse =
+  /** status 200 The statuses */ DriverStatus[];
+export type ListDriverStatusesApiArg = void;
+export type GetFleetTodayApiResponse =
+  /** status 200 The fleet's day */ FleetToday;
+export type GetFleetTodayApiArg = void;
 export type GetReadinessApiResponse =
   /** status 200 The replica can serve requests */ Readiness;
 export type GetReadinessApiArg = void;
 export type OpenSocketApiResponse = unknown;
 export type OpenSocketApiArg =
   /** Identifies the device to the push gateway */ string | undefined;
+export type RequestDeletionApiResponse =
+  /** status 200 The request is recorded */ DeletionReceipt;
+export type RequestDeletionApiArg = DeletionRequest;
 export type ListOwnRoutesApiResponse = /** status 200 The routes */ Route[];
 export type ListOwnRoutesApiArg = void;
 export type ListRoutesApiResponse = /** status 200 One page */ RoutePage;
@@ -749,11 +848,13 @@ export type User = {
   id: Id;
   role: Role;
   displayName: string;
+  /** Empty after a deletion request */
   email: string;
   licenceNo: string;
   locale: Locale;
   active: boolean;
   createdAt: Timestamp;
+  deletionRequestedAt?: Timestamp;
 };
 export type CycleRule = "US70_8" | "US60_7";
 export type Fleet = {
@@ -784,9 +885,10 @@ export type ErrorBody = {
   fieldErrors: FieldError[];
 };
 export type Email = string;
+export type CurrentPassword = string;
 export type SignInRequest = {
   email: Email;
-  password: string;
+  password: CurrentPassword;
 };
 export type EmailRequest = {
   email: Email;
@@ -799,12 +901,12 @@ export type ResetPasswordRequest = {
   password: Password;
 };
 export type Name = string;
+export type Timezone = string;
 export type Address = string;
 export type UsdotNumber = string;
 export type CreateFleetRequest = {
   fleetName: Name;
-  /** An IANA name */
-  timezone: string;
+  timezone: Timezone;
   cycleRule: CycleRule;
   officeAddress: Address;
   usdotNumber?: UsdotNumber;
@@ -827,6 +929,22 @@ export type ProfileRequest = {
   licenceNo?: LicenceNumber;
   locale: Locale;
 };
+export type ChangePasswordRequest = {
+  currentPassword: CurrentPassword;
+  password: Password;
+};
+export type FleetDetails = {
+  fleet: Fleet;
+  /** Logs fix the time zone and the cycle rule */
+  hasLogs: boolean;
+};
+export type FleetDetailsRequest = {
+  fleetName: Name;
+  timezone: Timezone;
+  cycleRule: CycleRule;
+  officeAddress: Address;
+  usdotNumber?: UsdotNumber;
+};
 export type Invitation = {
   inviteCode: string;
 };
@@ -834,6 +952,7 @@ export type MembershipRequest = {
   role?: Role;
   active?: boolean;
 };
+export type AuditDataset = "dutyEvents" | "violations" | "dvirs";
 export type LogDate = string;
 export type Certification = {
   date: LogDate;
@@ -1242,6 +1361,65 @@ export type OptionalNotificationCategory =
 export type NotificationPreferences = {
   mutedCategories: OptionalNotificationCategory[];
 };
+export type RemainingClocks = {
+  break: number;
+  drive: number;
+  window: number;
+  cycle: number;
+};
+export type HoursClockName = "break" | "drive" | "window" | "cycle";
+export type DriverStatus = {
+  driverId: Id;
+  displayName: string;
+  status: DutyStatus;
+  remaining: RemainingClocks;
+  limitingClock: HoursClockName;
+  /** When a resting driver with no time left may drive again */
+  readyAt?: string;
+  /** The selected vehicle */
+  unitNo?: string;
+  lastContactAt?: Timestamp;
+  unsignedDayCount: number;
+};
+export type AttentionKind =
+  | "sos"
+  | "violation"
+  | "nearLimit"
+  | "unsafeVehicle"
+  | "drivingEdit"
+  | "unsignedLogs"
+  | "overdueTask"
+  | "overdueCoaching";
+export type AttentionItem = {
+  kind: AttentionKind;
+  /** The SOS flag, vehicle or task; the driver for the other kinds */
+  recordId: string;
+  /** The driver's name, or the vehicle's unit number */
+  name: string;
+  /** overdueTask: the task */
+  title?: string;
+  /** sos: raised; overdueTask: due */
+  occurredAt?: string;
+  date?: LogDate;
+  violations?: ViolationType[];
+  clock?: HoursClockName;
+  remainingSeconds?: number;
+  /** unsafeVehicle: open defects; unsignedLogs: days */
+  count?: number;
+};
+export type FleetSetup = {
+  hasVehicles: boolean;
+  /** Former drivers count */
+  hasDrivers: boolean;
+  /** A task, route or training module */
+  hasAssignments: boolean;
+};
+export type FleetToday = {
+  drivers: DriverStatus[];
+  /** Ordered by kind, most urgent first */
+  attentionItems: AttentionItem[];
+  setup: FleetSetup;
+};
 export type Readiness = {
   isRedisReachable: boolean;
 };
@@ -1316,6 +1494,12 @@ export type RealtimeEvent =
   | PushEvent
   | ReadyEvent
   | PongEvent;
+export type DeletionReceipt = {
+  purgeAt: Timestamp;
+};
+export type DeletionRequest = {
+  password: CurrentPassword;
+};
 export type RouteStatus = "assigned" | "active" | "done";
 export type RouteStop = {
   /** The first stop is 1 */
@@ -1478,11 +1662,15 @@ export const {
   useCreateFleetMutation,
   useJoinFleetMutation,
   useUpdateProfileMutation,
+  useChangePasswordMutation,
+  useGetFleetDetailsQuery,
+  useUpdateFleetDetailsMutation,
   useGetInviteCodeQuery,
   useReplaceInviteCodeMutation,
   useSendInvitationMutation,
   useListUsersQuery,
   useUpdateMembershipMutation,
+  useExportAuditRecordsQuery,
   useGetHealthQuery,
   useGetDriverLogQuery,
   useListDvirsQuery,
@@ -1504,8 +1692,11 @@ export const {
   useListMissedPushesQuery,
   useGetNotificationPreferencesQuery,
   useUpdateNotificationPreferencesMutation,
+  useListDriverStatusesQuery,
+  useGetFleetTodayQuery,
   useGetReadinessQuery,
   useOpenSocketQuery,
+  useRequestDeletionMutation,
   useListOwnRoutesQuery,
   useListRoutesQuery,
   useAssignRouteMutation,
