@@ -1,0 +1,28 @@
+package testutil
+
+import (
+	"net/http"
+	"time"
+
+	"github.com/google/uuid"
+
+	"dutyline/server/internal/contract"
+)
+
+// BuildSafetyEventRequest returns a speeding event of severity 2 for the driver, at the given offset from now.
+func (client Client) BuildSafetyEventRequest(offset time.Duration) contract.SafetyEventRequest {
+	return contract.SafetyEventRequest{
+		ID: uuid.New(), DriverID: client.User.ID, Type: contract.SafetyEventTypeSpeeding, Severity: 2,
+		OccurredAt: client.Server.Now().Add(offset),
+	}
+}
+
+// CreateSafetyEvent logs an event as the manager.
+func (client Client) CreateSafetyEvent(request contract.SafetyEventRequest) contract.SafetyEvent {
+	return Decode[contract.SafetyEvent](client.Call(http.MethodPost, "/safety-events", request))
+}
+
+// VoidSafetyEvent voids an event as the manager.
+func (client Client) VoidSafetyEvent(event contract.SafetyEvent) {
+	client.Call(http.MethodPost, "/safety-events/"+event.ID.String()+"/void", nil).RequireSuccess()
+}
