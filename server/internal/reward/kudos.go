@@ -61,7 +61,7 @@ func (service Service) SendKudos(ctx context.Context, caller auth.Principal, req
 	if insertion.RowsAffected > 0 {
 		service.Realtime.PublishChange(ctx, realtime.ToFleet(caller.FleetID), "Rewards")
 		notification.Service{Dependencies: service.Dependencies}.SendToUsers(ctx, notification.Notice{
-			Category: noticeCategory, Screen: "Rewards", Body: notification.Text{En: text, Es: text},
+			Category: noticeCategory, SubjectID: &caller.UserID, Screen: "Rewards", Body: notification.Text{En: text, Es: text},
 			Title: notification.Text{En: "Kudos from " + caller.DisplayName, Es: "Felicitación de " + caller.DisplayName},
 		}, request.DriverID)
 	}

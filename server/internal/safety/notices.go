@@ -35,7 +35,8 @@ func buildVoidNotice(event Event) notification.Notice {
 
 func buildCommentNotice(event Event, comment string) notification.Notice {
 	return notification.Notice{
-		Category: noticeCategory, Screen: "SafetyEventReview", Params: map[string]string{"safetyEventId": event.ID.String()},
+		Category: noticeCategory, SubjectID: &event.DriverID,
+		Screen: "SafetyEventReview", Params: map[string]string{"safetyEventId": event.ID.String()},
 		Title: notification.Text{En: event.DriverName + " commented on a safety event", Es: event.DriverName + " comentó un evento de seguridad"},
 		Body:  notification.Text{En: comment, Es: comment},
 	}
@@ -43,7 +44,8 @@ func buildCommentNotice(event Event, comment string) notification.Notice {
 
 func buildCoachingNotice(task CoachingTask) notification.Notice {
 	return notification.Notice{
-		Category: noticeCategory, Screen: "Coaching", Params: map[string]string{"coachingTaskId": task.ID.String()},
+		Category: noticeCategory,
+		Screen:   "Coaching", Params: map[string]string{"coachingTaskId": task.ID.String()},
 		Title: notification.Text{En: "New coaching", Es: "Nueva asesoría"},
 		Body:  notification.Text{En: task.Note, Es: task.Note},
 	}

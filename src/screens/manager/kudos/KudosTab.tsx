@@ -91,7 +91,7 @@ export function KudosTab(): ReactNode {
           { value: 'leaderboard', label: t('rewards.leaderboard') },
         ]}
         selectedValue={viewName}
-        onSelect={setViewName}
+        onSelect={name => setViewName(name)}
       />
       {viewName === 'sent' ? <SentKudosList /> : <FleetLeaderboard />}
     </Column>

@@ -8,6 +8,7 @@ import {
   useCreateCoachingTaskMutation,
   useGetSafetyEventQuery,
   useGetSafetySummaryQuery,
+  useListTrainingModulesQuery,
 } from '../../../api/generated/endpoints';
 import { fieldRules } from '../../../api/generated/fieldRules';
 import { DateTimeField } from '../../../components/form/DateTimeField';

@@ -122,7 +122,7 @@ export function SafetyTab(): ReactNode {
       <SegmentedControl
         segments={VIEW_NAMES.map(value => ({ value, label: t(`safety.manager.views.${value}`) }))}
         selectedValue={viewName}
-        onSelect={setViewName}
+        onSelect={name => setViewName(name)}
       />
       <List />
     </Column>

@@ -1,0 +1,98 @@
+package reward_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dutyline/server/internal/contract"
+	"dutyline/server/internal/testutil"
+)
+
+func buildKudosRequest(driver testutil.Client) contract.KudosRequest {
+	return contract.KudosRequest{ID: uuid.New(), DriverID: driver.User.ID, Text: "Smooth run through the ice."}
+}
+
+func sendKudos(manager, driver testutil.Client) {
+	manager.Call(http.MethodPost, "/kudos", buildKudosRequest(driver)).RequireSuccess()
+}
+
+func TestRepeatedKudosRequestEarnsPointsOnce(t *testing.T) {
+	manager, driver := createFleet(t)
+	request := buildKudosRequest(driver)
+	manager.Call(http.MethodPost, "/kudos", request).RequireSuccess()
+
+	manager.Call(http.MethodPost, "/kudos", request).RequireSuccess()
+
+	assert.Equal(t, 5, getRewards(driver).OwnEntry.Points)
+}
+
+func TestKudosCannotBeSentToOneself(t *testing.T) {
+	manager, _ := createFleet(t)
+
+	body := manager.Call(http.MethodPost, "/kudos", buildKudosRequest(manager)).RequireError(http.StatusBadRequest)
+
+	assert.Equal(t, []contract.FieldError{{Field: "driverId", Code: "kudosToSelf"}}, body.FieldErrors)
+}
+
+func TestDriverFeedHasOnlyTheirOwnKudos(t *testing.T) {
+	manager, driver := createFleet(t)
+	sendKudos(manager, driver)
+	sendKudos(manager, manager.CreateDriver())
+
+	feed := testutil.Decode[contract.KudosPage](driver.Call(http.MethodGet, "/kudos", nil))
+
+	require.Len(t, feed.Items, 1)
+	assert.Equal(t, driver.User.ID, feed.Items[0].DriverID)
+}
+
+func TestWeekTurnsOverOnMondayInFleetTime(t *testing.T) {
+	manager, driver := createFleet(t)
+	sendKudos(manager, driver)
+	mondayInChicago := time.Date(2026, time.June, 15, 5, 0, 0, 0, time.UTC)
+	manager.Server.AdvanceClock(mondayInChicago.Sub(testutil.StartTime) - time.Second)
+	require.Equal(t, 5, getRewards(driver).OwnEntry.Points)
+
+	manager.Server.AdvanceClock(time.Second)
+
+	rewards := getRewards(driver)
+	assert.Equal(t, "2026-06-15", rewards.WeekStartDate)
+	assert.Equal(t, 0, rewards.OwnEntry.Points)
+}
+
+func TestTiesShareARank(t *testing.T) {
+	manager, _ := createFleet(t)
+	sendKudos(manager, manager.CreateDriver())
+	sendKudos(manager, manager.CreateDriver())
+
+	entries := testutil.Decode[[]contract.LeaderboardEntry](manager.Call(http.MethodGet, "/leaderboard", nil))
+
+	assert.Equal(t, []int{1, 1, 3}, lo.Map(entries, func(entry contract.LeaderboardEntry, _ int) int { return entry.Rank }))
+}
+
+func TestLeaderboardIncludesAnotherDriversLateSync(t *testing.T) {
+	manager, driver := createFleet(t)
+	rival := manager.CreateDriver()
+	manager.Server.RunJobs()
+
+	rival.RequireSync(buildShifts(rival, -1)...)
+
+	assert.Equal(t, 10, getRewards(driver).Leaderboard[0].Points)
+}
+
+func TestLeaderboardHasTheTop50AndTheOwnRank(t *testing.T) {
+	manager, driver := createFleet(t)
+	for range 50 {
+		sendKudos(manager, manager.CreateDriver())
+	}
+
+	rewards := getRewards(driver)
+
+	assert.Len(t, rewards.Leaderboard, 50)
+	assert.Equal(t, 51, rewards.OwnEntry.Rank)
+}
