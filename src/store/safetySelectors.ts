@@ -18,10 +18,12 @@ export const selectSafetyResponses = createSelector(
     createResponseSelector('safetyAcknowledgement'),
     createResponseSelector('safetyComment'),
     createResponseSelector('coachingCompletion'),
+    createResponseSelector('trainingView'),
   ],
-  (acknowledgements, comments, completions): SafetyResponses => ({
+  (acknowledgements, comments, completions, trainingViews): SafetyResponses => ({
     acknowledgements,
     comments,
     completions,
+    trainingViews,
   }),
 );

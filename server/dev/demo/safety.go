@@ -42,8 +42,8 @@ var kudosMessages = []struct {
 }
 
 func (seed *seeder) seedSafety() {
-	var modules []contract.TrainingModule
-	seed.call(seed.manager, http.MethodGet, "/training-modules", nil, &modules)
+	var modules []contract.TrainingModuleSummary
+	seed.call(seed.manager, http.MethodGet, "/training/modules", nil, &modules)
 	for index, incident := range safetyIncidents {
 		var moduleID *uuid.UUID
 		if index == 0 && len(modules) > 0 {

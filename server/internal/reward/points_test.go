@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dutyline/server/internal/apiclient"
 	"dutyline/server/internal/contract"
 	"dutyline/server/internal/testutil"
 )
@@ -95,4 +96,70 @@ func TestLeaderboardHasTheTop50AndTheOwnRank(t *testing.T) {
 
 	assert.Len(t, rewards.Leaderboard, 50)
 	assert.Equal(t, 51, rewards.OwnEntry.Rank)
+}
+
+func TestTaskEarnsPointsOnceHoweverOftenItIsUploaded(t *testing.T) {
+	manager, driver := createFleet(t)
+	form := manager.CreateForm(contract.FormTile{ID: "note", Kind: contract.FormTileKindText, Label: "Note"})
+	completion := contract.TaskCompletion{TaskID: manager.AssignForm(form, driver.User).ID, Answers: []contract.TaskAnswer{}}
+	driver.RequireSync(driver.BuildItem("taskCompletion", completion))
+
+	driver.Sync(driver.BuildItem("taskCompletion", completion))
+
+	assert.Equal(t, 5, getRewards(driver).OwnEntry.Points)
+}
+
+func TestPassedModuleEarns20Points(t *testing.T) {
+	manager, driver := createFleet(t)
+	module := testutil.Decode[[]contract.TrainingModuleSummary](manager.Call(http.MethodGet, "/training/modules", nil))[0]
+
+	err := manager.Server.DB.Exec("INSERT INTO training_assignments (id, module_id, driver_id, passed_at) VALUES (?, ?, ?, ?)",
+		uuid.New(), module.ID, driver.User.ID, manager.Server.Now()).Error
+
+	require.NoError(t, err)
+	assert.Equal(t, 20, getRewards(driver).OwnEntry.Points)
+}
+
+func TestFirstDvirAwardsItsBadge(t *testing.T) {
+	manager, driver := createFleet(t)
+	require.Nil(t, getBadge(driver, contract.BadgeCodeFirstDvir).AwardedAt)
+
+	driver.SubmitDvir(manager.CreateVehicle("214").ID, nil)
+
+	assert.NotNil(t, getBadge(driver, contract.BadgeCodeFirstDvir).AwardedAt)
+}
+
+// buildOdometerReadings returns one DVIR for each reading, a minute apart.
+func buildOdometerReadings(driver testutil.Client, vehicleID uuid.UUID, offset time.Duration, readingsKm ...int) []apiclient.SyncItem {
+	return lo.Map(readingsKm, func(odometerKm, index int) apiclient.SyncItem {
+		report := apiclient.BuildDvirReport(vehicleID, nil)
+		report.OdometerKm = odometerKm
+		return apiclient.BuildSyncItem(driver.User, "dvir", driver.Server.Now().Add(offset+time.Duration(index)*time.Minute), report)
+	})
+}
+
+func TestLateOdometerReadingsGiveTheDistanceOfADayWithoutGPS(t *testing.T) {
+	manager, driver := createFleet(t)
+	manager.Server.RunJobs()
+
+	driver.RequireSync(buildOdometerReadings(driver, manager.CreateVehicle("214").ID, -3*day, 80_000, 80_640)...)
+
+	assert.Equal(t, 640, getBadge(driver, contract.BadgeCodeDistance10000).Progress)
+}
+
+func TestGPSDistanceReplacesOdometerReadings(t *testing.T) {
+	manager, driver := createFleet(t)
+	driver.RequireSync(buildOdometerReadings(driver, manager.CreateVehicle("214").ID, -time.Hour, 80_000, 80_640)...)
+
+	driver.RequireSync(driver.BuildDistance(0, 600))
+
+	assert.InDelta(t, 600, getRecap(driver).DistanceKm, 0)
+}
+
+func TestMistypedOdometerReadingAddsNoDistance(t *testing.T) {
+	manager, driver := createFleet(t)
+
+	driver.RequireSync(buildOdometerReadings(driver, manager.CreateVehicle("214").ID, -time.Hour, 80_000, 806_400)...)
+
+	assert.Zero(t, getRecap(driver).DistanceKm)
 }

@@ -37,7 +37,7 @@ func TestManagerSeesCompletedCoaching(t *testing.T) {
 func TestCoachingWithAnUnviewedModuleCannotBeCompleted(t *testing.T) {
 	manager, driver := createFleet(t)
 	request := buildCoachingRequest(driver)
-	request.ModuleID = &testutil.Decode[[]contract.TrainingModule](manager.Call(http.MethodGet, "/training-modules", nil))[0].ID
+	request.ModuleID = &testutil.Decode[[]contract.TrainingModuleSummary](manager.Call(http.MethodGet, "/training/modules", nil))[0].ID
 
 	result := completeCoachingTask(driver, createCoachingTask(manager, request))
 
@@ -95,4 +95,15 @@ func TestCompletedCoachingCannotBeWithdrawn(t *testing.T) {
 	response := manager.Call(http.MethodDelete, "/coaching-tasks/"+task.ID.String(), nil)
 
 	assert.Equal(t, "coaching_completed", response.RequireError(http.StatusConflict).Code)
+}
+
+func TestCoachingCanBeCompletedOnceItsModuleIsViewed(t *testing.T) {
+	manager, driver := createFleet(t)
+	request := buildCoachingRequest(driver)
+	request.ModuleID = &testutil.Decode[[]contract.TrainingModuleSummary](manager.Call(http.MethodGet, "/training/modules", nil))[0].ID
+	task := createCoachingTask(manager, request)
+
+	driver.RequireSync(driver.BuildItem("trainingView", contract.TrainingView{ModuleID: *request.ModuleID}))
+
+	assert.Equal(t, contract.SyncOutcomeAccepted, completeCoachingTask(driver, task).Outcome)
 }

@@ -6,6 +6,7 @@ export type SafetyResponses = {
   acknowledgements: ItemOfKind<'safetyAcknowledgement'>[];
   comments: ItemOfKind<'safetyComment'>[];
   completions: ItemOfKind<'coachingCompletion'>[];
+  trainingViews: ItemOfKind<'trainingView'>[];
 };
 
 function applyToEvent(event: SafetyEvent, responses: SafetyResponses): SafetyEvent {
@@ -23,6 +24,17 @@ function applyToEvent(event: SafetyEvent, responses: SafetyResponses): SafetyEve
   };
 }
 
+function applyToCoachingTask(task: CoachingTask, responses: SafetyResponses): CoachingTask {
+  const { module } = task;
+  const completion = responses.completions.find(item => item.payload.coachingTaskId === task.id);
+  const isViewedHere = responses.trainingViews.some(item => item.payload.moduleId === module?.id);
+  return {
+    ...task,
+    completedAt: task.completedAt ?? completion?.occurredAt,
+    module: module && { ...module, isViewed: module.isViewed || isViewedHere },
+  };
+}
+
 /** Returns `summary` as it will be once `responses` have reached the server. */
 export function applySafetyResponses(
   summary: SafetySummary,
@@ -31,12 +43,7 @@ export function applySafetyResponses(
   return {
     ...summary,
     events: summary.events.map(event => applyToEvent(event, responses)),
-    coachingTasks: summary.coachingTasks.map(task => ({
-      ...task,
-      completedAt:
-        task.completedAt ??
-        responses.completions.find(item => item.payload.coachingTaskId === task.id)?.occurredAt,
-    })),
+    coachingTasks: summary.coachingTasks.map(task => applyToCoachingTask(task, responses)),
   };
 }
 

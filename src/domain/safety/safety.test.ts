@@ -38,7 +38,7 @@ describe('shouldOpenRecap', () => {
 });
 
 describe('applySafetyResponses', () => {
-  const noResponses = { acknowledgements: [], comments: [], completions: [] };
+  const noResponses = { acknowledgements: [], comments: [], completions: [], trainingViews: [] };
   const summary = {
     events: [{ id: 'event', driverComment: 'Stored', commentedAt: '2026-06-10T12:00:00Z' }],
     coachingTasks: [{ id: 'task' }],
@@ -53,6 +53,18 @@ describe('applySafetyResponses', () => {
 
     expect(countOpenSafetyItems(summary)).toBe(2);
     expect(countOpenSafetyItems(applySafetyResponses(summary, responses))).toBe(0);
+  });
+
+  test('counts a module that was viewed offline', () => {
+    const coachingTasks = [{ id: 'task', module: { id: 'module', isViewed: false } }];
+    const trainingViews = [buildItem('2026-06-10T13:00:00Z', { moduleId: 'module' })];
+
+    const result = applySafetyResponses(
+      { events: [], coachingTasks },
+      { ...noResponses, trainingViews },
+    );
+
+    expect(result.coachingTasks[0].module.isViewed).toBe(true);
   });
 
   test.each([

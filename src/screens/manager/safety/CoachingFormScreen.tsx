@@ -73,9 +73,7 @@ export function CoachingFormScreen({ route }: StaticScreenProps<CoachingFormPara
     value: event.id,
     label: joinDetails(t(`safety.types.${event.type}`), format.dateTime(event.occurredAt)),
   }));
-  const moduleChoices = modules
-    .filter(module => !module.archived)
-    .map(module => ({ value: module.id, label: module.title }));
+  const moduleChoices = modules.map(module => ({ value: module.id, label: module.title }));
   const linkedEvent = useGetSafetyEventQuery(route.params.eventId ?? skipToken).currentData;
   return (
     <FormScreen
