@@ -59,7 +59,6 @@ function CoachingMaterial({
                 ? 'safety.coaching.trainingViewed'
                 : 'safety.coaching.trainingNotViewed',
             )}
-            onPress={() => navigation.navigate('TrainingModule', { moduleId: module.id })}
           />
         </RowGroup>
       )}
