@@ -19,7 +19,6 @@ import (
 	"dutyline/server/internal/database"
 	"dutyline/server/internal/hos"
 	"dutyline/server/internal/realtime"
-	"dutyline/server/internal/training"
 )
 
 // CoachingTask is a manager's note to a driver, optionally with an event and a training module to view.
@@ -105,7 +104,7 @@ func prepareCoachingLinks(tx *gorm.DB, caller auth.Principal, task CoachingTask)
 	if task.ModuleID == nil {
 		return nil
 	}
-	return training.AssignModule(tx, task.FleetID, *task.ModuleID, task.DriverID)
+	return apperror.NewNotFound("training module", *task.ModuleID) // UNIMPLEMENTED
 }
 
 // ListCoachingTasks returns a page of the fleet's coaching tasks.
