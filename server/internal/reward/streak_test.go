@@ -181,6 +181,6 @@ func TestReplicasCatchUpAfterDowntimeAndAwardOnce(t *testing.T) {
 	}
 	replicas.Wait()
 
-	inbox := testutil.Decode[contract.NotificationPage](driver.Call(http.MethodGet, "/notifications", nil))
+	inbox := testutil.Decode[contract.InboxPage](driver.Call(http.MethodGet, "/notifications", nil))
 	assert.Len(t, inbox.Items, 1)
 }
