@@ -1018,6 +1018,106 @@ paths:
                 $ref: "#/components/schemas/DeletionReceipt"
         default:
           $ref: "#/components/responses/Error"
+  /rewards:
+    get:
+      operationId: getRewards
+      summary: Get the caller's scorecard, badges and leaderboard
+      tags:
+        - Rewards
+      security:
+        - bearerAuth:
+            - driver
+      responses:
+        "200":
+          description: The rewards of the current week
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Rewards"
+        default:
+          $ref: "#/components/responses/Error"
+  /leaderboard:
+    get:
+      operationId: getLeaderboard
+      summary: Get the fleet's top 50 drivers of the current week
+      tags:
+        - Rewards
+      security:
+        - bearerAuth:
+            - manager
+      responses:
+        "200":
+          description: The entries, highest first
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/LeaderboardEntry"
+        default:
+          $ref: "#/components/responses/Error"
+  /recap:
+    get:
+      operationId: getRecap
+      summary: Get the caller's results for the current log day
+      tags:
+        - Rewards
+      security:
+        - bearerAuth:
+            - driver
+      responses:
+        "200":
+          description: The recap
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Recap"
+        default:
+          $ref: "#/components/responses/Error"
+  /kudos:
+    get:
+      operationId: listKudos
+      summary: List the caller's kudos or, for a manager, the fleet's
+      tags:
+        - Rewards
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page, newest first
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KudosPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: sendKudos
+      summary: Send kudos to a driver
+      tags:
+        - Rewards
+      security:
+        - bearerAuth:
+            - manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/KudosRequest"
+      responses:
+        "200":
+          description: The saved kudos
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Kudos"
+        default:
+          $ref: "#/components/responses/Error"
   /me/routes:
     get:
       operationId: listOwnRoutes
@@ -1237,6 +1337,238 @@ paths:
       responses:
         "204":
           description: The saved stop is deleted
+        default:
+          $ref: "#/components/responses/Error"
+  /drivers/{driverId}/safety:
+    get:
+      operationId: getSafetySummary
+      summary: Get a driver's score, recent events and coaching
+      tags:
+        - Safety
+        - Training
+      security:
+        - bearerAuth:
+            - driver
+            - manager
+      parameters:
+        - name: driverId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: The summary
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SafetySummary"
+        default:
+          $ref: "#/components/responses/Error"
+  /safety-scores:
+    get:
+      operationId: listSafetyScores
+      summary: List the active drivers, lowest score first
+      tags:
+        - Safety
+        - Users
+      security:
+        - bearerAuth:
+            - manager
+      responses:
+        "200":
+          description: The scores
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/DriverSafetyScore"
+        default:
+          $ref: "#/components/responses/Error"
+  /safety-events:
+    get:
+      operationId: listSafetyEvents
+      summary: List the fleet's safety events, voided ones included
+      tags:
+        - Safety
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page, newest first
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SafetyEventPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createSafetyEvent
+      summary: Log a safety event
+      tags:
+        - Safety
+        - Rewards
+        - Overview
+      security:
+        - bearerAuth:
+            - manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SafetyEventRequest"
+      responses:
+        "200":
+          description: The saved event
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SafetyEvent"
+        default:
+          $ref: "#/components/responses/Error"
+  /safety-events/{safetyEventId}:
+    get:
+      operationId: getSafetyEvent
+      summary: Get a safety event
+      tags:
+        - Safety
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: safetyEventId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: The event
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SafetyEvent"
+        default:
+          $ref: "#/components/responses/Error"
+  /safety-events/{safetyEventId}/void:
+    post:
+      operationId: voidSafetyEvent
+      summary: Void an event that was entered by mistake
+      tags:
+        - Safety
+        - Rewards
+        - Overview
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: safetyEventId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "204":
+          description: The event no longer counts
+        default:
+          $ref: "#/components/responses/Error"
+  /safety-events/{safetyEventId}/media:
+    put:
+      operationId: setSafetyEventMedia
+      summary: Attach or replace the clip or photo of an event
+      tags:
+        - Safety
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: safetyEventId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SafetyMedia"
+            example:
+              fileId: 6f1d7b0e-5a43-4c0b-9d57-2f4a8e3c1b90
+              kind: image
+      responses:
+        "204":
+          description: The file is attached
+        default:
+          $ref: "#/components/responses/Error"
+  /coaching-tasks:
+    get:
+      operationId: listCoachingTasks
+      summary: List the fleet's coaching tasks
+      tags:
+        - Safety
+        - Training
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page, newest first
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CoachingTaskPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createCoachingTask
+      summary: Assign coaching, and its training module if it has one
+      tags:
+        - Safety
+        - Training
+      security:
+        - bearerAuth:
+            - manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CoachingTaskRequest"
+      responses:
+        "200":
+          description: The saved task
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CoachingTask"
+        default:
+          $ref: "#/components/responses/Error"
+  /coaching-tasks/{coachingTaskId}:
+    delete:
+      operationId: deleteCoachingTask
+      summary: Withdraw an open coaching task
+      tags:
+        - Safety
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: coachingTaskId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "204":
+          description: The task is deleted
         default:
           $ref: "#/components/responses/Error"
   /sos-flags:
@@ -2955,6 +3287,190 @@ components:
       properties:
         purgeAt:
           $ref: "#/components/schemas/Timestamp"
+    BadgeCode:
+      type: string
+      enum:
+        - firstDvir
+        - streak7
+        - modules5
+        - streak30
+        - distance10000
+    PointSource:
+      type: string
+      enum:
+        - safeDay
+        - task
+        - module
+        - kudos
+    SafeDayStatus:
+      type: string
+      description: A `pending` day has driving and no event, but does not count yet
+      enum:
+        - safe
+        - pending
+        - hadEvent
+        - noDriving
+    Badge:
+      type: object
+      required:
+        - code
+        - progress
+        - target
+      properties:
+        code:
+          $ref: "#/components/schemas/BadgeCode"
+        progress:
+          type: integer
+        target:
+          type: integer
+        awardedAt:
+          $ref: "#/components/schemas/Timestamp"
+    PointsLine:
+      type: object
+      required:
+        - source
+        - count
+        - pointsEach
+        - points
+      properties:
+        source:
+          $ref: "#/components/schemas/PointSource"
+        count:
+          type: integer
+        pointsEach:
+          type: integer
+        points:
+          type: integer
+    LeaderboardEntry:
+      type: object
+      required:
+        - driverId
+        - driverName
+        - rank
+        - points
+      properties:
+        driverId:
+          $ref: "#/components/schemas/Id"
+        driverName:
+          type: string
+        rank:
+          type: integer
+        points:
+          type: integer
+    Rewards:
+      type: object
+      required:
+        - weekStartDate
+        - pointsLines
+        - streak
+        - badges
+        - leaderboard
+        - ownEntry
+      properties:
+        weekStartDate:
+          $ref: "#/components/schemas/LogDate"
+        pointsLines:
+          type: array
+          items:
+            $ref: "#/components/schemas/PointsLine"
+        streak:
+          type: integer
+        safetyScore:
+          $ref: "#/components/schemas/SafetyScore"
+        badges:
+          type: array
+          items:
+            $ref: "#/components/schemas/Badge"
+        leaderboard:
+          type: array
+          items:
+            $ref: "#/components/schemas/LeaderboardEntry"
+        ownEntry:
+          $ref: "#/components/schemas/LeaderboardEntry"
+    Recap:
+      type: object
+      required:
+        - date
+        - distanceKm
+        - eventCount
+        - taskCount
+        - points
+        - streak
+        - safeDayStatus
+        - newBadges
+      properties:
+        date:
+          $ref: "#/components/schemas/LogDate"
+        distanceKm:
+          type: number
+          format: double
+        eventCount:
+          type: integer
+        taskCount:
+          type: integer
+        points:
+          type: integer
+        streak:
+          type: integer
+        safeDayStatus:
+          $ref: "#/components/schemas/SafeDayStatus"
+        newBadges:
+          type: array
+          items:
+            $ref: "#/components/schemas/Badge"
+    Kudos:
+      type: object
+      required:
+        - id
+        - driverId
+        - driverName
+        - text
+        - points
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        driverId:
+          $ref: "#/components/schemas/Id"
+        driverName:
+          type: string
+        senderName:
+          type: string
+        text:
+          type: string
+        points:
+          type: integer
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+    KudosPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Kudos"
+        nextCursor:
+          type: string
+    KudosRequest:
+      type: object
+      description: Repeating a request with the same `id` stores nothing new.
+      additionalProperties: false
+      required:
+        - id
+        - driverId
+        - text
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        driverId:
+          $ref: "#/components/schemas/Id"
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: ^\s*[^\s\x00][^\x00]*$
     RouteStatus:
       type: string
       enum:
@@ -3193,6 +3709,284 @@ components:
           maximum: 25
         arrived:
           type: boolean
+    SafetyEventType:
+      type: string
+      enum:
+        - harshBrake
+        - harshAccel
+        - harshTurn
+        - speeding
+        - phoneUse
+        - rollingStop
+        - collision
+    SafetyMediaKind:
+      type: string
+      enum:
+        - image
+        - video
+    SafetyScore:
+      type: integer
+      minimum: 0
+      maximum: 100
+      description: Absent when the 14 log days have less than 100 km of driving
+    SafetyMedia:
+      type: object
+      additionalProperties: false
+      required:
+        - fileId
+        - kind
+      properties:
+        fileId:
+          $ref: "#/components/schemas/Id"
+        kind:
+          $ref: "#/components/schemas/SafetyMediaKind"
+    SafetyEvent:
+      type: object
+      required:
+        - id
+        - driverId
+        - driverName
+        - type
+        - severity
+        - occurredAt
+        - dropOutDate
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        driverId:
+          $ref: "#/components/schemas/Id"
+        driverName:
+          type: string
+        type:
+          $ref: "#/components/schemas/SafetyEventType"
+        severity:
+          type: integer
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        locationName:
+          type: string
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        media:
+          $ref: "#/components/schemas/SafetyMedia"
+        acknowledgedAt:
+          $ref: "#/components/schemas/Timestamp"
+        driverComment:
+          type: string
+        commentedAt:
+          $ref: "#/components/schemas/Timestamp"
+        voidedAt:
+          $ref: "#/components/schemas/Timestamp"
+        dropOutDate:
+          $ref: "#/components/schemas/LogDate"
+        scoreCost:
+          type: integer
+          description: What the event takes off the current score. Absent when it takes nothing.
+    SafetyEventPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SafetyEvent"
+        nextCursor:
+          type: string
+    SafetyEventRequest:
+      type: object
+      description: Repeating a request with the same `id` stores nothing new.
+      additionalProperties: false
+      required:
+        - id
+        - driverId
+        - type
+        - severity
+        - occurredAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        driverId:
+          $ref: "#/components/schemas/Id"
+        type:
+          $ref: "#/components/schemas/SafetyEventType"
+        severity:
+          type: integer
+          minimum: 1
+          maximum: 3
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        locationName:
+          $ref: "#/components/schemas/Name"
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        media:
+          $ref: "#/components/schemas/SafetyMedia"
+    DailySafetyScore:
+      type: object
+      required:
+        - date
+      properties:
+        date:
+          $ref: "#/components/schemas/LogDate"
+        score:
+          $ref: "#/components/schemas/SafetyScore"
+    SafetySummary:
+      type: object
+      description: The last 14 log days, with any older event that is unacknowledged and any open coaching
+        task. `recoveryDate` is when the last counted event drops out.
+      required:
+        - distanceKm
+        - eventCount
+        - history
+        - events
+        - coachingTasks
+      properties:
+        score:
+          $ref: "#/components/schemas/SafetyScore"
+        distanceKm:
+          type: number
+          format: double
+        eventCount:
+          type: integer
+        recoveryDate:
+          $ref: "#/components/schemas/LogDate"
+        history:
+          type: array
+          items:
+            $ref: "#/components/schemas/DailySafetyScore"
+        events:
+          type: array
+          items:
+            $ref: "#/components/schemas/SafetyEvent"
+        coachingTasks:
+          type: array
+          items:
+            $ref: "#/components/schemas/CoachingTask"
+    DriverSafetyScore:
+      type: object
+      required:
+        - driverId
+        - driverName
+        - distanceKm
+        - eventCount
+      properties:
+        driverId:
+          $ref: "#/components/schemas/Id"
+        driverName:
+          type: string
+        score:
+          $ref: "#/components/schemas/SafetyScore"
+        distanceKm:
+          type: number
+          format: double
+        eventCount:
+          type: integer
+    CoachingModule:
+      type: object
+      required:
+        - id
+        - title
+        - isViewed
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        title:
+          type: string
+        isViewed:
+          type: boolean
+    CoachingTask:
+      type: object
+      required:
+        - id
+        - driverId
+        - driverName
+        - note
+        - dueDate
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        driverId:
+          $ref: "#/components/schemas/Id"
+        driverName:
+          type: string
+        coachName:
+          type: string
+        note:
+          type: string
+        dueDate:
+          $ref: "#/components/schemas/LogDate"
+        event:
+          $ref: "#/components/schemas/SafetyEvent"
+        module:
+          $ref: "#/components/schemas/CoachingModule"
+        completedAt:
+          $ref: "#/components/schemas/Timestamp"
+    CoachingTaskPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CoachingTask"
+        nextCursor:
+          type: string
+    CoachingTaskRequest:
+      type: object
+      description: Repeating a request with the same `id` stores nothing new.
+      additionalProperties: false
+      required:
+        - id
+        - driverId
+        - note
+        - dueDate
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        driverId:
+          $ref: "#/components/schemas/Id"
+        note:
+          $ref: "#/components/schemas/Note"
+        dueDate:
+          $ref: "#/components/schemas/LogDate"
+        eventId:
+          $ref: "#/components/schemas/Id"
+        moduleId:
+          $ref: "#/components/schemas/Id"
+    SafetyAcknowledgement:
+      type: object
+      additionalProperties: false
+      required:
+        - eventId
+      properties:
+        eventId:
+          $ref: "#/components/schemas/Id"
+    SafetyComment:
+      type: object
+      description: The latest comment on an event holds.
+      additionalProperties: false
+      required:
+        - eventId
+        - text
+      properties:
+        eventId:
+          $ref: "#/components/schemas/Id"
+        text:
+          $ref: "#/components/schemas/Note"
+    CoachingCompletion:
+      type: object
+      additionalProperties: false
+      required:
+        - coachingTaskId
+      properties:
+        coachingTaskId:
+          $ref: "#/components/schemas/Id"
     SosStatus:
       type: string
       description: A flag that is still pending exists only in the phone's outbox
@@ -3339,6 +4133,9 @@ components:
         - $ref: "#/components/schemas/MessageSyncItem"
         - $ref: "#/components/schemas/RouteStartSyncItem"
         - $ref: "#/components/schemas/StopArrivalSyncItem"
+        - $ref: "#/components/schemas/SafetyAcknowledgementSyncItem"
+        - $ref: "#/components/schemas/SafetyCommentSyncItem"
+        - $ref: "#/components/schemas/CoachingCompletionSyncItem"
         - $ref: "#/components/schemas/SosFlagSyncItem"
         - $ref: "#/components/schemas/SosCancellationSyncItem"
         - $ref: "#/components/schemas/TaskProgressSyncItem"
@@ -3872,6 +4669,87 @@ components:
           $ref: "#/components/schemas/Timestamp"
         payload:
           $ref: "#/components/schemas/StopArrival"
+    SafetyAcknowledgementSyncItem:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - userId
+        - deviceId
+        - occurredAt
+        - payload
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          enum:
+            - safetyAcknowledgement
+        userId:
+          $ref: "#/components/schemas/Id"
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        payload:
+          $ref: "#/components/schemas/SafetyAcknowledgement"
+    SafetyCommentSyncItem:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - userId
+        - deviceId
+        - occurredAt
+        - payload
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          enum:
+            - safetyComment
+        userId:
+          $ref: "#/components/schemas/Id"
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        payload:
+          $ref: "#/components/schemas/SafetyComment"
+    CoachingCompletionSyncItem:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - userId
+        - deviceId
+        - occurredAt
+        - payload
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          enum:
+            - coachingCompletion
+        userId:
+          $ref: "#/components/schemas/Id"
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        occurredAt:
+          $ref: "#/components/schemas/Timestamp"
+        payload:
+          $ref: "#/components/schemas/CoachingCompletion"
     SosFlagSyncItem:
       type: object
       additionalProperties: false

@@ -13,7 +13,10 @@ export const addTagTypes = [
   "NotificationPreferences",
   "Tasks",
   "Sos",
+  "Rewards",
   "Routes",
+  "Safety",
+  "Training",
   "Forms",
 ] as const;
 const injectedRtkApi = api
@@ -395,6 +398,38 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      getRewards: build.query<GetRewardsApiResponse, GetRewardsApiArg>({
+        query: () => ({ url: `/rewards` }),
+        providesTags: ["Rewards"],
+      }),
+      getLeaderboard: build.query<
+        GetLeaderboardApiResponse,
+        GetLeaderboardApiArg
+      >({
+        query: () => ({ url: `/leaderboard` }),
+        providesTags: ["Rewards"],
+      }),
+      getRecap: build.query<GetRecapApiResponse, GetRecapApiArg>({
+        query: () => ({ url: `/recap` }),
+        providesTags: ["Rewards"],
+      }),
+      listKudos: build.query<ListKudosApiResponse, ListKudosApiArg>({
+        query: (queryArg) => ({
+          url: `/kudos`,
+          params: {
+            cursor: queryArg,
+          },
+        }),
+        providesTags: ["Rewards"],
+      }),
+      sendKudos: build.mutation<SendKudosApiResponse, SendKudosApiArg>({
+        query: (queryArg) => ({
+          url: `/kudos`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Rewards"],
+      }),
       listOwnRoutes: build.query<ListOwnRoutesApiResponse, ListOwnRoutesApiArg>(
         {
           query: () => ({ url: `/me/routes` }),
@@ -476,6 +511,104 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["Routes"],
+      }),
+      getSafetySummary: build.query<
+        GetSafetySummaryApiResponse,
+        GetSafetySummaryApiArg
+      >({
+        query: (queryArg) => ({ url: `/drivers/${queryArg}/safety` }),
+        providesTags: ["Safety", "Training"],
+      }),
+      listSafetyScores: build.query<
+        ListSafetyScoresApiResponse,
+        ListSafetyScoresApiArg
+      >({
+        query: () => ({ url: `/safety-scores` }),
+        providesTags: ["Safety", "Users"],
+      }),
+      listSafetyEvents: build.query<
+        ListSafetyEventsApiResponse,
+        ListSafetyEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/safety-events`,
+          params: {
+            cursor: queryArg,
+          },
+        }),
+        providesTags: ["Safety"],
+      }),
+      createSafetyEvent: build.mutation<
+        CreateSafetyEventApiResponse,
+        CreateSafetyEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/safety-events`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Safety", "Rewards", "Overview"],
+      }),
+      getSafetyEvent: build.query<
+        GetSafetyEventApiResponse,
+        GetSafetyEventApiArg
+      >({
+        query: (queryArg) => ({ url: `/safety-events/${queryArg}` }),
+        providesTags: ["Safety"],
+      }),
+      voidSafetyEvent: build.mutation<
+        VoidSafetyEventApiResponse,
+        VoidSafetyEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/safety-events/${queryArg}/void`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Safety", "Rewards", "Overview"],
+      }),
+      setSafetyEventMedia: build.mutation<
+        SetSafetyEventMediaApiResponse,
+        SetSafetyEventMediaApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/safety-events/${queryArg.safetyEventId}/media`,
+          method: "PUT",
+          body: queryArg.safetyMedia,
+        }),
+        invalidatesTags: ["Safety"],
+      }),
+      listCoachingTasks: build.query<
+        ListCoachingTasksApiResponse,
+        ListCoachingTasksApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/coaching-tasks`,
+          params: {
+            cursor: queryArg,
+          },
+        }),
+        providesTags: ["Safety", "Training"],
+      }),
+      createCoachingTask: build.mutation<
+        CreateCoachingTaskApiResponse,
+        CreateCoachingTaskApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/coaching-tasks`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Safety", "Training"],
+      }),
+      deleteCoachingTask: build.mutation<
+        DeleteCoachingTaskApiResponse,
+        DeleteCoachingTaskApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/coaching-tasks/${queryArg}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Safety"],
       }),
       listSosFlags: build.query<ListSosFlagsApiResponse, ListSosFlagsApiArg>({
         query: (queryArg) => ({
@@ -762,6 +895,20 @@ export type OpenSocketApiArg =
 export type RequestDeletionApiResponse =
   /** status 200 The request is recorded */ DeletionReceipt;
 export type RequestDeletionApiArg = DeletionRequest;
+export type GetRewardsApiResponse =
+  /** status 200 The rewards of the current week */ Rewards;
+export type GetRewardsApiArg = void;
+export type GetLeaderboardApiResponse =
+  /** status 200 The entries, highest first */ LeaderboardEntry[];
+export type GetLeaderboardApiArg = void;
+export type GetRecapApiResponse = /** status 200 The recap */ Recap;
+export type GetRecapApiArg = void;
+export type ListKudosApiResponse =
+  /** status 200 A page, newest first */ KudosPage;
+export type ListKudosApiArg =
+  /** The `nextCursor` of the previous page */ string | undefined;
+export type SendKudosApiResponse = /** status 200 The saved kudos */ Kudos;
+export type SendKudosApiArg = KudosRequest;
 export type ListOwnRoutesApiResponse = /** status 200 The routes */ Route[];
 export type ListOwnRoutesApiArg = void;
 export type ListRoutesApiResponse = /** status 200 One page */ RoutePage;
@@ -791,6 +938,37 @@ export type CreateSavedStopApiResponse =
 export type CreateSavedStopApiArg = StopRequest;
 export type DeleteSavedStopApiResponse = unknown;
 export type DeleteSavedStopApiArg = Id;
+export type GetSafetySummaryApiResponse =
+  /** status 200 The summary */ SafetySummary;
+export type GetSafetySummaryApiArg = Id;
+export type ListSafetyScoresApiResponse =
+  /** status 200 The scores */ DriverSafetyScore[];
+export type ListSafetyScoresApiArg = void;
+export type ListSafetyEventsApiResponse =
+  /** status 200 A page, newest first */ SafetyEventPage;
+export type ListSafetyEventsApiArg =
+  /** The `nextCursor` of the previous page */ string | undefined;
+export type CreateSafetyEventApiResponse =
+  /** status 200 The saved event */ SafetyEvent;
+export type CreateSafetyEventApiArg = SafetyEventRequest;
+export type GetSafetyEventApiResponse = /** status 200 The event */ SafetyEvent;
+export type GetSafetyEventApiArg = Id;
+export type VoidSafetyEventApiResponse = unknown;
+export type VoidSafetyEventApiArg = Id;
+export type SetSafetyEventMediaApiResponse = unknown;
+export type SetSafetyEventMediaApiArg = {
+  safetyEventId: Id;
+  safetyMedia: SafetyMedia;
+};
+export type ListCoachingTasksApiResponse =
+  /** status 200 A page, newest first */ CoachingTaskPage;
+export type ListCoachingTasksApiArg =
+  /** The `nextCursor` of the previous page */ string | undefined;
+export type CreateCoachingTaskApiResponse =
+  /** status 200 The saved task */ CoachingTask;
+export type CreateCoachingTaskApiArg = CoachingTaskRequest;
+export type DeleteCoachingTaskApiResponse = unknown;
+export type DeleteCoachingTaskApiArg = Id;
 export type ListSosFlagsApiResponse = /** status 200 One page */ SosFlagPage;
 export type ListSosFlagsApiArg =
   /** The `nextCursor` of the previous page */ string | undefined;
@@ -1131,6 +1309,40 @@ export type StopArrivalSyncItem = {
   occurredAt: Timestamp;
   payload: StopArrival;
 };
+export type SafetyAcknowledgement = {
+  eventId: Id;
+};
+export type SafetyAcknowledgementSyncItem = {
+  id: Id;
+  kind: "safetyAcknowledgement";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: SafetyAcknowledgement;
+};
+export type SafetyComment = {
+  eventId: Id;
+  text: Note;
+};
+export type SafetyCommentSyncItem = {
+  id: Id;
+  kind: "safetyComment";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: SafetyComment;
+};
+export type CoachingCompletion = {
+  coachingTaskId: Id;
+};
+export type CoachingCompletionSyncItem = {
+  id: Id;
+  kind: "coachingCompletion";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: CoachingCompletion;
+};
 export type SosFlagPayload = {
   vehicleId?: Id;
   lat?: Latitude;
@@ -1211,6 +1423,9 @@ export type SyncItem =
   | MessageSyncItem
   | RouteStartSyncItem
   | StopArrivalSyncItem
+  | SafetyAcknowledgementSyncItem
+  | SafetyCommentSyncItem
+  | CoachingCompletionSyncItem
   | SosFlagSyncItem
   | SosCancellationSyncItem
   | TaskProgressSyncItem
@@ -1500,6 +1715,66 @@ export type DeletionReceipt = {
 export type DeletionRequest = {
   password: CurrentPassword;
 };
+export type PointSource = "safeDay" | "task" | "module" | "kudos";
+export type PointsLine = {
+  source: PointSource;
+  count: number;
+  pointsEach: number;
+  points: number;
+};
+export type SafetyScore = number;
+export type BadgeCode =
+  "firstDvir" | "streak7" | "modules5" | "streak30" | "distance10000";
+export type Badge = {
+  code: BadgeCode;
+  progress: number;
+  target: number;
+  awardedAt?: Timestamp;
+};
+export type LeaderboardEntry = {
+  driverId: Id;
+  driverName: string;
+  rank: number;
+  points: number;
+};
+export type Rewards = {
+  weekStartDate: LogDate;
+  pointsLines: PointsLine[];
+  streak: number;
+  safetyScore?: SafetyScore;
+  badges: Badge[];
+  leaderboard: LeaderboardEntry[];
+  ownEntry: LeaderboardEntry;
+};
+export type SafeDayStatus = "safe" | "pending" | "hadEvent" | "noDriving";
+export type Recap = {
+  date: LogDate;
+  distanceKm: number;
+  eventCount: number;
+  taskCount: number;
+  points: number;
+  streak: number;
+  safeDayStatus: SafeDayStatus;
+  newBadges: Badge[];
+};
+export type Kudos = {
+  id: Id;
+  driverId: Id;
+  driverName: string;
+  senderName?: string;
+  text: string;
+  points: number;
+  createdAt: Timestamp;
+};
+export type KudosPage = {
+  items: Kudos[];
+  nextCursor?: string;
+};
+export type KudosRequest = {
+  id: Id;
+  driverId: Id;
+  text: string;
+};
 export type RouteStatus = "assigned" | "active" | "done";
 export type RouteStop = {
   /** The first stop is 1 */
@@ -1572,6 +1847,101 @@ export type SavedStop = {
   lat: Latitude;
   lon: Longitude;
   dwellMinutes: number;
+};
+export type DailySafetyScore = {
+  date: LogDate;
+  score?: SafetyScore;
+};
+export type SafetyEventType =
+  | "harshBrake"
+  | "harshAccel"
+  | "harshTurn"
+  | "speeding"
+  | "phoneUse"
+  | "rollingStop"
+  | "collision";
+export type SafetyMediaKind = "image" | "video";
+export type SafetyMedia = {
+  fileId: Id;
+  kind: SafetyMediaKind;
+};
+export type SafetyEvent = {
+  id: Id;
+  driverId: Id;
+  driverName: string;
+  type: SafetyEventType;
+  severity: number;
+  occurredAt: Timestamp;
+  locationName?: string;
+  lat?: Latitude;
+  lon?: Longitude;
+  media?: SafetyMedia;
+  acknowledgedAt?: Timestamp;
+  driverComment?: string;
+  commentedAt?: Timestamp;
+  voidedAt?: Timestamp;
+  dropOutDate: LogDate;
+  /** What the event takes off the current score. Absent when it takes nothing. */
+  scoreCost?: number;
+};
+export type CoachingModule = {
+  id: Id;
+  title: string;
+  isViewed: boolean;
+};
+export type CoachingTask = {
+  id: Id;
+  driverId: Id;
+  driverName: string;
+  coachName?: string;
+  note: string;
+  dueDate: LogDate;
+  event?: SafetyEvent;
+  module?: CoachingModule;
+  completedAt?: Timestamp;
+};
+export type SafetySummary = {
+  score?: SafetyScore;
+  distanceKm: number;
+  eventCount: number;
+  recoveryDate?: LogDate;
+  history: DailySafetyScore[];
+  events: SafetyEvent[];
+  coachingTasks: CoachingTask[];
+};
+export type DriverSafetyScore = {
+  driverId: Id;
+  driverName: string;
+  score?: SafetyScore;
+  distanceKm: number;
+  eventCount: number;
+};
+export type SafetyEventPage = {
+  items: SafetyEvent[];
+  nextCursor?: string;
+};
+export type SafetyEventRequest = {
+  id: Id;
+  driverId: Id;
+  type: SafetyEventType;
+  severity: number;
+  occurredAt: Timestamp;
+  locationName?: Name;
+  lat?: Latitude;
+  lon?: Longitude;
+  media?: SafetyMedia;
+};
+export type CoachingTaskPage = {
+  items: CoachingTask[];
+  nextCursor?: string;
+};
+export type CoachingTaskRequest = {
+  id: Id;
+  driverId: Id;
+  note: Note;
+  dueDate: LogDate;
+  eventId?: Id;
+  moduleId?: Id;
 };
 export type SosFlagPage = {
   items: SosFlag[];
@@ -1697,6 +2067,11 @@ export const {
   useGetReadinessQuery,
   useOpenSocketQuery,
   useRequestDeletionMutation,
+  useGetRewardsQuery,
+  useGetLeaderboardQuery,
+  useGetRecapQuery,
+  useListKudosQuery,
+  useSendKudosMutation,
   useListOwnRoutesQuery,
   useListRoutesQuery,
   useAssignRouteMutation,
@@ -1707,6 +2082,16 @@ export const {
   useListSavedStopsQuery,
   useCreateSavedStopMutation,
   useDeleteSavedStopMutation,
+  useGetSafetySummaryQuery,
+  useListSafetyScoresQuery,
+  useListSafetyEventsQuery,
+  useCreateSafetyEventMutation,
+  useGetSafetyEventQuery,
+  useVoidSafetyEventMutation,
+  useSetSafetyEventMediaMutation,
+  useListCoachingTasksQuery,
+  useCreateCoachingTaskMutation,
+  useDeleteCoachingTaskMutation,
   useListSosFlagsQuery,
   useListOpenSosFlagsQuery,
   useAcknowledgeSosFlagMutation,
