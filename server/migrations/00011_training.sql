@@ -7,6 +7,8 @@ CREATE TABLE training_modules (
     quiz jsonb NOT NULL DEFAULT '[]',
     -- Counts changes of the quiz, so that answers are graded only against the questions that were shown.
     quiz_version integer NOT NULL DEFAULT 1,
+    -- A starter module's content by locale, until a manager edits it.
+    translations jsonb,
     archived boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL DEFAULT now()
 );
