@@ -4,6 +4,7 @@ export const addTagTypes = [
   "Fleet",
   "InviteCode",
   "Logbook",
+  "Documents",
   "Inspections",
   "Defects",
   "Vehicles",
@@ -177,6 +178,45 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["Logbook"],
+      }),
+      listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/documents`,
+            params: {
+              cursor: queryArg,
+            },
+          }),
+          providesTags: ["Documents"],
+        },
+      ),
+      createDocument: build.mutation<
+        CreateDocumentApiResponse,
+        CreateDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Documents"],
+      }),
+      deleteDocument: build.mutation<
+        DeleteDocumentApiResponse,
+        DeleteDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Documents"],
+      }),
+      listAssignedDocuments: build.query<
+        ListAssignedDocumentsApiResponse,
+        ListAssignedDocumentsApiArg
+      >({
+        query: () => ({ url: `/me/documents` }),
+        providesTags: ["Documents"],
       }),
       listDvirs: build.query<ListDvirsApiResponse, ListDvirsApiArg>({
         query: (queryArg) => ({
@@ -706,6 +746,98 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Overview"],
       }),
+      listTrainingModules: build.query<
+        ListTrainingModulesApiResponse,
+        ListTrainingModulesApiArg
+      >({
+        query: () => ({ url: `/training/modules` }),
+        providesTags: ["Training"],
+      }),
+      createTrainingModule: build.mutation<
+        CreateTrainingModuleApiResponse,
+        CreateTrainingModuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training/modules`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Training"],
+      }),
+      getTrainingModule: build.query<
+        GetTrainingModuleApiResponse,
+        GetTrainingModuleApiArg
+      >({
+        query: (queryArg) => ({ url: `/training/modules/${queryArg}` }),
+        providesTags: ["Training"],
+      }),
+      updateTrainingModule: build.mutation<
+        UpdateTrainingModuleApiResponse,
+        UpdateTrainingModuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training/modules/${queryArg.moduleId}`,
+          method: "PUT",
+          body: queryArg.trainingContent,
+        }),
+        invalidatesTags: ["Training"],
+      }),
+      archiveTrainingModule: build.mutation<
+        ArchiveTrainingModuleApiResponse,
+        ArchiveTrainingModuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training/modules/${queryArg}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Training"],
+      }),
+      assignTrainingModule: build.mutation<
+        AssignTrainingModuleApiResponse,
+        AssignTrainingModuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training/modules/${queryArg.moduleId}/assignments`,
+          method: "POST",
+          body: queryArg.trainingAssignmentRequest,
+        }),
+        invalidatesTags: ["Training", "Overview"],
+      }),
+      unassignTrainingModule: build.mutation<
+        UnassignTrainingModuleApiResponse,
+        UnassignTrainingModuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training/modules/${queryArg.moduleId}/assignments/${queryArg.driverId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Training", "Safety"],
+      }),
+      createQuizAttempt: build.mutation<
+        CreateQuizAttemptApiResponse,
+        CreateQuizAttemptApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training/modules/${queryArg.moduleId}/attempts`,
+          method: "POST",
+          body: queryArg.quizAttemptRequest,
+        }),
+        invalidatesTags: ["Training", "Rewards", "Safety"],
+      }),
+      listAssignedModules: build.query<
+        ListAssignedModulesApiResponse,
+        ListAssignedModulesApiArg
+      >({
+        query: () => ({ url: `/me/training` }),
+        providesTags: ["Training"],
+      }),
+      listDriverTrainingResults: build.query<
+        ListDriverTrainingResultsApiResponse,
+        ListDriverTrainingResultsApiArg
+      >({
+        query: (queryArg) => ({ url: `/drivers/${queryArg}/training` }),
+        providesTags: ["Training"],
+      }),
       listVehicles: build.query<ListVehiclesApiResponse, ListVehiclesApiArg>({
         query: () => ({ url: `/vehicles` }),
         providesTags: ["Vehicles"],
@@ -797,6 +929,18 @@ export type GetDriverLogApiArg = {
   from: LogDate;
   to: LogDate;
 };
+export type ListDocumentsApiResponse =
+  /** status 200 A page of documents */ DocumentPage;
+export type ListDocumentsApiArg =
+  /** The `nextCursor` of the previous page */ string | undefined;
+export type CreateDocumentApiResponse =
+  /** status 200 The saved document */ FleetDocument;
+export type CreateDocumentApiArg = DocumentRequest;
+export type DeleteDocumentApiResponse = unknown;
+export type DeleteDocumentApiArg = Id;
+export type ListAssignedDocumentsApiResponse =
+  /** status 200 The documents */ FleetDocument[];
+export type ListAssignedDocumentsApiArg = void;
 export type ListDvirsApiResponse =
   /** status 200 One page of reports */ DvirPage;
 export type ListDvirsApiArg = {
@@ -1007,6 +1151,45 @@ export type ListOwnTasksApiResponse = /** status 200 The tasks */ Task[];
 export type ListOwnTasksApiArg = void;
 export type ReportPositionApiResponse = unknown;
 export type ReportPositionApiArg = PositionReport;
+export type ListTrainingModulesApiResponse =
+  /** status 200 The modules */ TrainingModuleSummary[];
+export type ListTrainingModulesApiArg = void;
+export type CreateTrainingModuleApiResponse =
+  /** status 200 The saved module */ TrainingModule;
+export type CreateTrainingModuleApiArg = TrainingContent;
+export type GetTrainingModuleApiResponse =
+  /** status 200 The module */ TrainingModule;
+export type GetTrainingModuleApiArg = Id;
+export type UpdateTrainingModuleApiResponse =
+  /** status 200 The saved module */ TrainingModule;
+export type UpdateTrainingModuleApiArg = {
+  moduleId: Id;
+  trainingContent: TrainingContent;
+};
+export type ArchiveTrainingModuleApiResponse = unknown;
+export type ArchiveTrainingModuleApiArg = Id;
+export type AssignTrainingModuleApiResponse = unknown;
+export type AssignTrainingModuleApiArg = {
+  moduleId: Id;
+  trainingAssignmentRequest: TrainingAssignmentRequest;
+};
+export type UnassignTrainingModuleApiResponse = unknown;
+export type UnassignTrainingModuleApiArg = {
+  moduleId: Id;
+  driverId: Id;
+};
+export type CreateQuizAttemptApiResponse =
+  /** status 200 The result, with the correct answers */ QuizResult;
+export type CreateQuizAttemptApiArg = {
+  moduleId: Id;
+  quizAttemptRequest: QuizAttemptRequest;
+};
+export type ListAssignedModulesApiResponse =
+  /** status 200 The modules, newest first */ AssignedModule[];
+export type ListAssignedModulesApiArg = void;
+export type ListDriverTrainingResultsApiResponse =
+  /** status 200 The results */ TrainingResult[];
+export type ListDriverTrainingResultsApiArg = Id;
 export type ListVehiclesApiResponse = /** status 200 The vehicles */ Vehicle[];
 export type ListVehiclesApiArg = void;
 export type CreateVehicleApiResponse =
@@ -1412,6 +1595,17 @@ export type DistanceSyncItem = {
   occurredAt: Timestamp;
   payload: DailyDistance;
 };
+export type TrainingView = {
+  moduleId: Id;
+};
+export type TrainingViewSyncItem = {
+  id: Id;
+  kind: "trainingView";
+  userId: Id;
+  deviceId: string;
+  occurredAt: Timestamp;
+  payload: TrainingView;
+};
 export type SyncItem =
   | CertificationSyncItem
   | LogDayDetailsSyncItem
@@ -1430,10 +1624,30 @@ export type SyncItem =
   | SosCancellationSyncItem
   | TaskProgressSyncItem
   | TaskCompletionSyncItem
-  | DistanceSyncItem;
+  | DistanceSyncItem
+  | TrainingViewSyncItem;
 export type DriverLog = {
   driver: User;
   items: SyncItem[];
+};
+export type FleetDocument = {
+  id: Id;
+  title: string;
+  driverId?: Id;
+  driverName?: string;
+  fileId: Id;
+  mimeType: string;
+  sizeBytes: number;
+  createdAt: Timestamp;
+};
+export type DocumentPage = {
+  items: FleetDocument[];
+  nextCursor?: string;
+};
+export type DocumentRequest = {
+  title: Name;
+  fileId: Id;
+  driverId?: Id;
 };
 export type DefectOutcome = "repaired" | "noRepairNeeded";
 export type DefectResolution = {
@@ -2011,6 +2225,84 @@ export type PositionReport = {
   lon: Longitude;
   occurredAt: Timestamp;
 };
+export type TrainingModuleSummary = {
+  id: Id;
+  title: string;
+  cardCount: number;
+  questionCount: number;
+  assignedCount: number;
+  passedCount: number;
+};
+export type TrainingCardKind = "text" | "image" | "video";
+export type TrainingCard = {
+  kind: TrainingCardKind;
+  heading: Name;
+  body: Note;
+  fileId?: Id;
+};
+export type QuizText = string;
+export type QuizQuestion = {
+  text: QuizText;
+  options: QuizText[];
+  answerIndex: number;
+  explanation: string;
+};
+export type TrainingContent = {
+  title: Name;
+  cards: TrainingCard[];
+  quiz: QuizQuestion[];
+};
+export type TrainingProgress = {
+  assignedAt: Timestamp;
+  viewedAt?: Timestamp;
+  attemptCount: number;
+  /** The best score of any attempt */
+  scorePct?: number;
+  passedAt?: Timestamp;
+};
+export type TrainingResult = {
+  moduleId: Id;
+  moduleTitle: string;
+  driverId: Id;
+  driverName: string;
+  progress: TrainingProgress;
+};
+export type TrainingModule = {
+  id: Id;
+  content: TrainingContent;
+  /** True until a starter module is edited */
+  isTranslated: boolean;
+  archived: boolean;
+  results: TrainingResult[];
+};
+export type TrainingAssignmentRequest = {
+  driverIds: Id[];
+};
+export type QuizResult = {
+  scorePct: number;
+  correctCount: number;
+  /** Whether this attempt scored 80% or more */
+  passed: boolean;
+  /** Whether this attempt earned the module's points */
+  isFirstPass: boolean;
+  quiz: QuizQuestion[];
+};
+export type QuizAttemptRequest = {
+  quizVersion: number;
+  answerIndexes: number[];
+};
+export type AssignedQuestion = {
+  text: string;
+  options: string[];
+};
+export type AssignedModule = {
+  id: Id;
+  title: string;
+  cards: TrainingCard[];
+  questions: AssignedQuestion[];
+  quizVersion: number;
+  progress: TrainingProgress;
+};
 export type Vehicle = {
   id: Id;
   unitNo: string;
@@ -2043,6 +2335,10 @@ export const {
   useExportAuditRecordsQuery,
   useGetHealthQuery,
   useGetDriverLogQuery,
+  useListDocumentsQuery,
+  useCreateDocumentMutation,
+  useDeleteDocumentMutation,
+  useListAssignedDocumentsQuery,
   useListDvirsQuery,
   useGetDvirQuery,
   useListDefectsQuery,
@@ -2106,6 +2402,16 @@ export const {
   useCancelTaskMutation,
   useListOwnTasksQuery,
   useReportPositionMutation,
+  useListTrainingModulesQuery,
+  useCreateTrainingModuleMutation,
+  useGetTrainingModuleQuery,
+  useUpdateTrainingModuleMutation,
+  useArchiveTrainingModuleMutation,
+  useAssignTrainingModuleMutation,
+  useUnassignTrainingModuleMutation,
+  useCreateQuizAttemptMutation,
+  useListAssignedModulesQuery,
+  useListDriverTrainingResultsQuery,
   useListVehiclesQuery,
   useCreateVehicleMutation,
   useUpdateVehicleMutation,
