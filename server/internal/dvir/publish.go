@@ -31,7 +31,7 @@ func (service Service) publishReport(ctx context.Context, dvir Dvir, defects []D
 	}
 	notification.Service{Dependencies: service.Dependencies}.SendToManagers(ctx, notification.Notice{
 		Category: "work", Title: title, Body: notification.Text{En: body, Es: body},
-		Screen: "Console", Params: map[string]string{"tab": "defects"},
+		Screen: "Console", Params: map[string]string{"tab": "defects"}, SubjectID: &dvir.DriverID,
 	}, dvir.FleetID)
 }
 

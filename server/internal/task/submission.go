@@ -88,6 +88,6 @@ func (service Service) publishCompletion(ctx context.Context, task Task, driverN
 		Category: "work",
 		Title:    notification.Text{En: driverName + " completed a task", Es: driverName + " completó una tarea"},
 		Body:     notification.Text{En: task.Title, Es: task.Title},
-		Screen:   "TaskReview", Params: map[string]string{"taskId": task.ID.String()},
+		Screen:   "TaskReview", Params: map[string]string{"taskId": task.ID.String()}, SubjectID: &task.DriverID,
 	}, task.FleetID)
 }

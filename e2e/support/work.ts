@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { DVIR_ITEM_CODES } from '../../src/domain/inspections/draft';
+import { buildItem, callApi, syncItems } from './api';
+import { translate } from './capture';
+
+/** Syncs a pre-trip report from another phone. `notesByCode` names its unsafe defects. */
+export function reportUnsafeDefects(driver, vehicle, notesByCode) {
+  const items = DVIR_ITEM_CODES.map(code => ({
+    code,
+    passed: !notesByCode[code],
+    defect: notesByCode[code] && {
+      id: randomUUID(),
+      note: notesByCode[code],
+      unsafe: true,
+      photoFileIds: [],
+    },
+  }));
+  const report = {
+    vehicleId: vehicle.id,
+    type: 'pre',
+    odometerKm: 160_934,
+    items,
+    signatureFileId: randomUUID(),
+    acknowledgedDefectIds: [],
+  };
+  return syncItems(driver, [buildItem(driver, 'dvir', report)]);
+}
+
+/** Marks the first `maxCount` unchecked items of the open checklist as OK. */
+export async function passUncheckedItems(page, maxCount = Infinity) {
+  const tiles = page.getByRole('button', {
+    name: new RegExp(`, ${await translate(page, 'inspections.results.unchecked')}$`),
+  });
+  await tiles.first().waitFor();
+  const tileCount = Math.min(maxCount, await tiles.count());
+  for (let index = 0; index < tileCount; index += 1) {
+    await tiles.first().click();
+  }
+}
+
+/** Assigns a new form with one required tile per entry of `kindsByLabel`, and returns the task. */
+export async function assignWorkflow(manager, driver, kindsByLabel) {
+  const tiles = Object.entries(kindsByLabel).map(([label, kind]) => ({
+    id: randomUUID(),
+    kind,
+    label,
+    required: true,
+  }));
+  const form = await callApi(manager, 'POST', '/forms', { name: 'Delivery', tiles });
+  const [task] = await callApi(manager, 'POST', '/tasks', {
+    formId: form.id,
+    title: 'Deliver load 4471',
+    driverIds: [driver.user.id],
+  });
+  return task;
+}
