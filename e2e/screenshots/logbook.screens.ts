@@ -12,7 +12,7 @@ import { drawSignature } from '../support/media';
 import { openApp, setOnline, test } from '../support/phone';
 
 function selectYesterday(page) {
-  return page.getByRole('tab', { name: /\d, / }).nth(6).click();
+  return page.getByRole('tab', { name: /\d/ }).nth(6).click();
 }
 
 async function scrollDown(page) {

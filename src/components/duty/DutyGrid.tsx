@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect, Text } from 'react-native-svg';
 import { DUTY_STATUSES } from '../../domain/hos/limits';
 import { getDayFraction, getRowCenter, listHourMarks } from '../../domain/logbook/gridLayout';
-import { sumSecondsByStatus, type TimelineSegment } from '../../domain/logbook/timeline';
+import { getGridTotals, type TimelineSegment } from '../../domain/logbook/timeline';
 import { formatDuration, type TimeRange } from '../../domain/time';
 import { useTheme } from '../../theme/ThemeContext';
 import { dutyColors, fonts } from '../../theme/tokens';
@@ -39,7 +39,7 @@ export function DutyGrid({
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const hourMarks = useMemo(() => listHourMarks(day, timezone), [day, timezone]);
-  const totals = sumSecondsByStatus(segments);
+  const totals = getGridTotals(segments, day);
   const getX = (instant: number): number => LEFT + getDayFraction(instant, day) * PLOT_WIDTH;
   const getY = ({ status }: Pick<TimelineSegment, 'status'>): number =>
     TOP + getRowCenter(status) * ROW_HEIGHT;

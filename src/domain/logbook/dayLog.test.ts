@@ -6,7 +6,7 @@ import {
   getFleetInstant,
   YESTERDAY,
 } from '../../../test/logbookBuilders';
-import { HOUR_SECONDS } from '../time';
+import { formatDuration, HOUR_SECONDS } from '../time';
 import { listHourMarks } from './gridLayout';
 
 test('an Off Duty edit from 08:00 to 09:00 leaves 5 of 6 On Duty hours', () => {
@@ -76,6 +76,19 @@ test.each([
 
   expect(day.totals.OFF).toBe(hourCount * HOUR_SECONDS);
   expect(listHourMarks(day.range, 'America/Chicago')).toHaveLength(hourCount + 1);
+});
+
+test('the totals of a complete day are whole minutes that add up to 24 hours', () => {
+  const events = [
+    buildChangeAt('OFF', '00:00'),
+    buildChangeAt('ON', '06:00:40'),
+    buildChangeAt('D', '07:01:10'),
+    buildChangeAt('SB', '18:01:10'),
+  ];
+
+  const durations = Object.values(buildDayFromItems(events).totals).map(formatDuration);
+
+  expect(durations).toEqual(['6:01', '5:59', '11:00', '1:00']);
 });
 
 test('fields carry over to a later day, without the distance', () => {

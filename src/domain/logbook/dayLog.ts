@@ -5,12 +5,7 @@ import { getSigning, type Signing } from './certification';
 import { getDayDetails } from './dayDetails';
 import { listLogEntries, type LogEntry } from './logEntries';
 import { listDayEvents, type LogRecords } from './logRecords';
-import {
-  buildTimeline,
-  getDaySegments,
-  sumSecondsByStatus,
-  type TimelineSegment,
-} from './timeline';
+import { buildTimeline, getDaySegments, getGridTotals, type TimelineSegment } from './timeline';
 
 /** Everything that the record of duty status shows for one log day (49 CFR 395.8(d)). */
 export type DayLog = {
@@ -48,7 +43,7 @@ export function buildDayLog({ records, date, timezone, now, gpsDistanceKm }: Day
     range,
     segments,
     entries: listLogEntries(segments, { statusChanges, edits, notes }, range),
-    totals: sumSecondsByStatus(segments),
+    totals: getGridTotals(segments, range),
     details,
     distanceKm: details.distanceKm ?? gpsDistanceKm,
     vehicleIds: [...new Set(segments.flatMap(segment => segment.event.payload.vehicleId ?? []))],

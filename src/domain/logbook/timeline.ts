@@ -1,7 +1,14 @@
 import type { DutyEventSyncItem, DutyStatus } from '../../api/generated/endpoints';
+import { DUTY_STATUSES } from '../hos/limits';
 import type { Segment } from '../hos/types';
 import { compareIds, compareItems } from '../records';
-import { clipRanges, toUnixSeconds, type UnixSeconds } from '../time';
+import {
+  clipRanges,
+  MINUTE_SECONDS,
+  toUnixSeconds,
+  type TimeRange,
+  type UnixSeconds,
+} from '../time';
 
 /** A period of the log, with the event that determines it. */
 export type TimelineSegment = Segment & { event: DutyEventSyncItem };
@@ -50,6 +57,26 @@ export function sumSecondsByStatus(segments: Segment[]): Record<DutyStatus, numb
   for (const { status, start, end } of segments) {
     totals[status] += end - start;
   }
+  return totals;
+}
+
+/**
+ * Returns the totals to print beside a grid. Those of a complete day must add up to its length
+ * (49 CFR 395.8(f)(11)), so the minutes that rounding down would lose go to the largest remainders.
+ */
+export function getGridTotals(segments: Segment[], day: TimeRange): Record<DutyStatus, number> {
+  const totals = sumSecondsByStatus(segments);
+  if (DUTY_STATUSES.reduce((sum, status) => sum + totals[status], 0) < day.end - day.start) {
+    return totals;
+  }
+  const getRemainder = (status: DutyStatus): number => totals[status] % MINUTE_SECONDS;
+  const lostMinuteCount =
+    DUTY_STATUSES.reduce((sum, status) => sum + getRemainder(status), 0) / MINUTE_SECONDS;
+  [...DUTY_STATUSES]
+    .sort((a, b) => getRemainder(b) - getRemainder(a))
+    .forEach((status, index) => {
+      totals[status] += (index < lostMinuteCount ? MINUTE_SECONDS : 0) - getRemainder(status);
+    });
   return totals;
 }
 

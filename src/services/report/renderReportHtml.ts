@@ -121,6 +121,7 @@ const STYLE = html`<style>
     border-bottom: 1px solid #000;
   }
   .signature img {
+    display: block;
     max-width: 100%;
     max-height: 100%;
   }
