@@ -24,13 +24,14 @@ function findDayTab(page, date) {
 }
 
 async function openYesterday(page, entries = WORKDAY) {
-  const driver = await createDriver(await createManager());
+  const manager = await createManager();
+  const driver = await createDriver(manager);
   const date = getDateDaysAgo(driver, 1);
   await syncItems(driver, buildDay(driver, date, entries));
   await openApp(page, driver);
   await openTab(page, 'Hours');
   await findDayTab(page, date).click();
-  return { driver, date };
+  return { manager, driver, date };
 }
 
 async function certifyShownDay(page) {
@@ -146,6 +147,23 @@ test('a trailer carries over to the next day', async ({ page }) => {
   await findDayTab(page, getDateDaysAgo(driver, 0)).click();
 
   await expect(findText(page, 'T-88')).toBeVisible();
+});
+
+test("a manager sees a driver's edit over GPS Driving", async ({ page, secondPage }) => {
+  const { manager, driver, date } = await openYesterday(page);
+  await addOffDuty(page, '13:00', '14:00');
+  await pressButton(page, 'Change it');
+  await expect.poll(() => listServerItems(driver, 'dutyEvent')).toHaveLength(WORKDAY.length + 1);
+
+  await openApp(secondPage, manager);
+  await openTab(secondPage, 'Console');
+  await pressButton(secondPage, /^Maya Reyes/);
+  await findDayTab(secondPage, date).click();
+  await pressButton(secondPage, 'Show events');
+
+  await expect(
+    findText(secondPage, 'Edited: Forgot my meal · Changes Driving that GPS recorded'),
+  ).toBeVisible();
 });
 
 test.describe('with the phone in another time zone', () => {

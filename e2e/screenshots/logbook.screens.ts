@@ -9,7 +9,7 @@ import {
   typePin,
 } from '../support/logbook';
 import { drawSignature } from '../support/media';
-import { openApp, setOnline, test } from '../support/phone';
+import { openApp, pressButton, setOnline, test } from '../support/phone';
 
 function selectYesterday(page) {
   return page.getByRole('tab', { name: /\d/ }).nth(6).click();
@@ -20,8 +20,8 @@ async function scrollDown(page) {
   await page.mouse.wheel(0, 480);
 }
 
-async function createDriverWithEdit() {
-  const driver = await createDriver(await createManager());
+async function createDriverWithEdit(manager) {
+  const driver = await createDriver(manager);
   const date = getDateDaysAgo(driver, 1);
   const edit = {
     status: 'OFF',
@@ -63,7 +63,7 @@ test('hours and its forms', async ({ page }) => {
 });
 
 test('a day with an edit and a violation', async ({ page }) => {
-  await openApp(page, await createDriverWithEdit());
+  await openApp(page, await createDriverWithEdit(await createManager()));
   await pressByKey(page, 'common.tabs.Hours', 'tab');
   await selectYesterday(page);
   await captureScreen(page, 'hours-violation');
@@ -83,6 +83,17 @@ test('a day with an edit and a violation', async ({ page }) => {
   await captureScreen(page, 'report-edited');
   await pressByKey(page, 'common.share');
   await printSharedReport(page);
+});
+
+test("a driver's log for a manager", async ({ page }) => {
+  const manager = await createManager();
+  await createDriverWithEdit(manager);
+  await openApp(page, manager);
+  await pressByKey(page, 'common.tabs.Console', 'tab');
+  await pressButton(page, /^Maya Reyes/);
+  await selectYesterday(page);
+  await pressByKey(page, 'logbook.manager.showEvents');
+  await captureScreen(page, 'driver-log-edited');
 });
 
 test('a new driver', async ({ page }) => {

@@ -12,6 +12,7 @@ import type { LocalNotification } from '../native/types/notifications';
 import { selectLogbook } from '../store/logbookSelectors';
 import { observeStore } from '../store/observeStore';
 import { selectIsOfficerLocked } from '../store/officerLockSelectors';
+import { createSerialQueue } from './createSerialQueue';
 import { runInBackground } from './runInBackground';
 import type { BackgroundService, UserServices } from './types';
 
@@ -58,13 +59,10 @@ async function replaceScheduledAlerts(services: UserServices, alerts: HoursAlert
 /** Schedules the hours alerts ahead with the operating system, because timers stop in the background. */
 export const startHoursAlerts: BackgroundService = services => {
   const { store, clock, native, i18n } = services;
-  let previousUpdate: Promise<unknown> = Promise.resolve();
-  const scheduleAlerts = (alerts: HoursAlert[]): void => {
-    // Updates run in order, or an older one could cancel the alerts of a newer one.
-    const update = previousUpdate.then(() => replaceScheduledAlerts(services, alerts));
-    runInBackground('schedule the hours alerts', update);
-    previousUpdate = update.catch(() => undefined);
-  };
+  // Updates run in order, or an older one could cancel the alerts of a newer one.
+  const enqueueUpdate = createSerialQueue('schedule the hours alerts');
+  const scheduleAlerts = (alerts: HoursAlert[]): void =>
+    enqueueUpdate(() => replaceScheduledAlerts(services, alerts));
   const replanAlerts = (): void => {
     const state = store.getState();
     scheduleAlerts(

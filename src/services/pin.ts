@@ -60,6 +60,10 @@ export async function setPin(services: PinServices, pin: string): Promise<void> 
   });
 }
 
+export function removePin({ native, userId }: PinServices): Promise<void> {
+  return native.keychain.removeSecret(getSecretName(userId));
+}
+
 function getRetryTime(failureCount: number, now: UnixSeconds): UnixSeconds | undefined {
   const doublingCount = failureCount - FAILURES_BEFORE_DELAY;
   return doublingCount < 0

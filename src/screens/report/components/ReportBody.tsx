@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { DutyGrid } from '../../../components/duty/DutyGrid';
 import { IconButton } from '../../../components/IconButton';
@@ -15,6 +15,8 @@ import {
 } from '../../../services/report/describeReportDay';
 import { useAppSelector } from '../../../store/hooks';
 import { selectVehicles } from '../../../store/vehicleSelectors';
+import { useTheme } from '../../../theme/ThemeContext';
+import { radii } from '../../../theme/tokens';
 import { LatestInspectionSummary } from '../../inspections/components/LatestInspectionSummary';
 import { ReportFields } from './ReportFields';
 import { ReportRows } from './ReportRows';
@@ -23,6 +25,7 @@ import { ReportRows } from './ReportRows';
 export function ReportBody({ dates }: { dates: LogDate[] }): ReactNode {
   const { user, fleet } = useAccount();
   const { i18n } = useUserServices();
+  const { colors } = useTheme();
   const vehicles = useAppSelector(selectVehicles);
   const [dayIndex, setDayIndex] = useState(0);
   const log = useDayLog(dates[dayIndex]);
@@ -66,10 +69,15 @@ export function ReportBody({ dates }: { dates: LogDate[] }): ReactNode {
         />
       )}
       <ReportFields fields={day.otherFields} />
-      <LatestInspectionSummary />
+      <View style={[styles.inspection, { borderColor: colors.text }]}>
+        <LatestInspectionSummary />
+      </View>
       <AppText variant="caption">{NOT_ELD_NOTICE}</AppText>
     </>
   );
 }
 
-const styles = StyleSheet.create({ date: { fontSize: 20, lineHeight: 26 } });
+const styles = StyleSheet.create({
+  date: { fontSize: 20, lineHeight: 26 },
+  inspection: { borderWidth: 1, borderRadius: radii.input },
+});
