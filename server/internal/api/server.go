@@ -96,6 +96,7 @@ func NewServer(dependencies *platform.Dependencies) *Server {
 			server.dvirs.ListSyncHandlers(),
 			server.tasks.ListSyncHandlers(),
 			server.routes.ListSyncHandlers(),
+			server.safety.ListSyncHandlers(),
 		),
 		Sources: []datasync.RecordSource{server.logbooks.ListSyncRecords},
 	}
