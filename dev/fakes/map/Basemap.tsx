@@ -4,10 +4,11 @@ import { convertFromKm } from '../../../src/domain/distance';
 import { getDistanceKm } from '../../../src/domain/geo/position';
 import { fonts } from '../../../src/theme/tokens';
 import type { Projection, Size } from './projection';
+import { Towns } from './Towns';
 
 const PALETTES = {
-  light: { land: '#E4ECE3', line: '#FFFFFF', label: '#55655A' },
-  dark: { land: '#14202F', line: '#25354A', label: '#8FA1B8' },
+  light: { land: '#E7EEE6', line: '#FFFFFF', town: '#B3C6B6', label: '#55655A' },
+  dark: { land: '#14202F', line: '#1E2D41', town: '#364B67', label: '#8FA1B8' },
 };
 const SCALE_BAR_MAXIMUM_WIDTH = 90;
 
@@ -27,7 +28,7 @@ function listMultiples(step: number, minimum: number, maximum: number): number[]
   );
 }
 
-/** Draws meridians, parallels and a scale bar in place of tiles. */
+/** Draws meridians, parallels, towns and a scale bar in place of tiles. */
 export function Basemap({ projection, size: { width, height }, isDark }: Props): ReactNode {
   const palette = isDark ? PALETTES.dark : PALETTES.light;
   const northWest = projection.toPosition({ x: 0, y: 0 });
@@ -53,6 +54,7 @@ export function Basemap({ projection, size: { width, height }, isDark }: Props):
           return <Line key={lat} x1={0} x2={width} y1={y} y2={y} />;
         })}
       </G>
+      <Towns projection={projection} size={{ width, height }} color={palette.town} />
       <Path d={`M14 14v5h${barWidth}v-5`} fill="none" stroke={palette.label} strokeWidth={1.5} />
       <Text x={barWidth + 20} y={20} fill={palette.label} fontFamily={fonts.semibold} fontSize={10}>
         {`${barMiles} mi`}

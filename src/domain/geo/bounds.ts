@@ -2,7 +2,8 @@ import type { Position } from './position';
 
 export type Bounds = { north: number; south: number; east: number; west: number };
 
-const CONTIGUOUS_US: Bounds = { north: 47, south: 28, east: -73, west: -120 };
+/** The middle of the country. A map's padding brings the coasts into view. */
+const CONTIGUOUS_US: Bounds = { north: 44, south: 33, east: -78, west: -114 };
 /** Web Mercator cannot show the poles. */
 const MAXIMUM_LATITUDE = 85;
 const SINGLE_POSITION_MARGIN_DEGREES = 0.5;

@@ -1,7 +1,9 @@
 import type { Route, RouteStop } from '../../api/generated/endpoints';
 import type { ItemOfKind } from '../records';
-import { MINUTE_SECONDS, toUnixSeconds, type UnixSeconds } from '../time';
+import { HOUR_SECONDS, MINUTE_SECONDS, toUnixSeconds, type UnixSeconds } from '../time';
 
+/** A driver may set out this long before a route's start time. */
+const EARLY_START_SECONDS = 2 * HOUR_SECONDS;
 const RECENT_ARRIVAL_SECONDS = 15 * MINUTE_SECONDS;
 
 type ArrivalItem = ItemOfKind<'stopArrival'>;
@@ -57,7 +59,9 @@ export function listRoutesUnderWay(routes: Route[], now: UnixSeconds): Route[] {
   const activeRoutes = openRoutes.filter(route => route.status === 'active');
   return activeRoutes.length > 0
     ? activeRoutes
-    : openRoutes.filter(route => toUnixSeconds(route.startsAt) <= now).slice(0, 1);
+    : openRoutes
+        .filter(route => toUnixSeconds(route.startsAt) <= now + EARLY_START_SECONDS)
+        .slice(0, 1);
 }
 
 /** Returns the stop with the latest arrival, if that was within the last 15 minutes. */

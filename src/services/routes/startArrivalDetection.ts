@@ -3,13 +3,20 @@ import type { Position } from '../../domain/geo/position';
 import { findReachedStop, isAwayFrom } from '../../domain/routes/arrival';
 import { findLatestArrival, listRoutesUnderWay } from '../../domain/routes/progress';
 import { observeStore } from '../../store/observeStore';
+import { selectIsOfficerLocked } from '../../store/officerLockSelectors';
 import { selectRoutes, selectStopArrivals } from '../../store/routeSelectors';
 import { selectPosition } from '../../store/trackingSelectors';
 import { runInBackground } from '../runInBackground';
 import type { BackgroundService } from '../types';
 
 /** Records an arrival on each fix near a stop. It uses no timer, so it also runs in the background. */
-export const startArrivalDetection: BackgroundService = ({ store, outbox, clock, native }) => {
+export const startArrivalDetection: BackgroundService = ({
+  store,
+  outbox,
+  clock,
+  native,
+  i18n,
+}) => {
   // An undo blocks detection at its stop until a fix is seen away from that stop.
   const expiredUndoIds = new Set<string>();
   let isSaving = false;
@@ -28,6 +35,23 @@ export const startArrivalDetection: BackgroundService = ({ store, outbox, clock,
     }
   };
 
+  const announceArrival = async (route: Route, stop: RouteStop): Promise<void> => {
+    if (selectIsOfficerLocked(store.getState())) {
+      return;
+    }
+    if (native.lifecycle.isForeground()) {
+      native.playHaptic('success');
+      return;
+    }
+    await native.notifications.display({
+      id: 'route-arrival',
+      channel: { id: 'arrivals', name: i18n.t('routes.arrivalNotification.channel') },
+      title: i18n.t('routes.arrivedAt', { name: stop.name }),
+      body: i18n.t('routes.arrivalNotification.body'),
+      data: { screen: 'RouteDetail', params: JSON.stringify({ routeId: route.id }) },
+    });
+  };
+
   const saveArrival = async (route: Route, stop: RouteStop): Promise<void> => {
     isSaving = true;
     try {
@@ -36,7 +60,7 @@ export const startArrivalDetection: BackgroundService = ({ store, outbox, clock,
         sequence: stop.sequence,
         arrived: true,
       });
-      native.playHaptic('success');
+      runInBackground('announce an arrival', announceArrival(route, stop));
     } finally {
       isSaving = false;
     }

@@ -46,6 +46,17 @@ test('a route is finished offline and in the background', async () => {
   expect(getRoute(phone).status).toBe('done');
 });
 
+test('an arrival in the background shows a notification', async () => {
+  const phone = await signInWithRoute();
+  phone.simulator.update({ isForeground: false });
+
+  await moveTo(phone, YARD);
+
+  expect(phone.simulator.state.displayedNotifications.map(({ title }) => title)).toContain(
+    'Arrived at Tulsa yard',
+  );
+});
+
 test('an undone arrival is not detected again at the stop', async () => {
   const phone = await arriveAndUndo();
 

@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { getDistanceKm } from '../../../domain/geo/position';
+import { listRoutesUnderWay } from '../../../domain/routes/progress';
 import { buildLegs, findLongestRestKind, type Leg } from '../../../domain/routes/timeline';
 import { joinDetails } from '../../../domain/text';
 import { MINUTE_SECONDS, toUnixSeconds } from '../../../domain/time';
@@ -85,6 +86,6 @@ export function NextStopCard({ variant = 'home' }: { variant?: 'home' | 'driving
   if (variant === 'home') {
     return <HomeCard route={route} leg={leg} eta={eta} />;
   }
-  const isUnderWay = route.status === 'active' || toUnixSeconds(route.startsAt) <= now;
+  const isUnderWay = listRoutesUnderWay([route], now).length > 0;
   return isUnderWay ? <DrivingCard route={route} leg={leg} eta={eta} /> : null;
 }
