@@ -14,7 +14,7 @@ import (
 
 func (service Service) announceFlag(ctx context.Context, fleetID, sosID uuid.UUID) error {
 	flag, err := loadFlag(service.DB.WithContext(ctx), fleetID, sosID)
-	// A flag that was queued offline can arrive together with its cancellation.
+	// A manager who polls can acknowledge the flag first.
 	if err != nil || flag.Status != contract.SosStatusSent {
 		return err
 	}
@@ -27,16 +27,13 @@ func (service Service) announceFlag(ctx context.Context, fleetID, sosID uuid.UUI
 	return nil
 }
 
-func (service Service) announceCancellation(ctx context.Context, fleetID, sosID uuid.UUID, wasAnnounced bool) error {
+func (service Service) announceCancellation(ctx context.Context, fleetID, sosID uuid.UUID) error {
 	db := service.DB.WithContext(ctx)
 	flag, err := loadFlag(db, fleetID, sosID)
 	if err != nil {
 		return err
 	}
 	service.publishFlag(ctx, realtime.SosFlag, flag)
-	if !wasAnnounced {
-		return nil
-	}
 	title := notification.Text{En: flag.DriverName + " canceled their SOS", Es: flag.DriverName + " canceló su SOS"}
 	service.notifyManagers(ctx, flag, title, describeFlag(flag))
 	if err := enqueueManagerEmails(db, flag, title, cancellationAdvice); err != nil {

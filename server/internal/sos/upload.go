@@ -7,7 +7,6 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/samber/lo"
 	"gorm.io/gorm/clause"
 
 	"dutyline/server/internal/apperror"
@@ -79,13 +78,11 @@ func (service Service) storeCancellation(batch *datasync.Batch, item datasync.It
 		return false, apperror.New(http.StatusConflict, "sos_cancellation_expired",
 			"occurredAt is %s after the flag; the limit is %s", delay, cancellationPeriod)
 	}
-	// The first email moves NextEmailAt, so managers have not heard of a flag that still has its initial value.
-	wasAnnounced := !lo.FromPtr(flag.NextEmailAt).Equal(flag.ReceivedAt)
 	if err := batch.Tx.Model(&flag).Updates(map[string]any{"status": contract.SosStatusCancelled, "next_email_at": nil}).Error; err != nil {
 		return false, fmt.Errorf("cancel SOS flag %s: %w", flag.ID, err)
 	}
 	batch.AfterCommit(func(ctx context.Context) {
-		service.logFailure(ctx, flag, service.announceCancellation(ctx, flag.FleetID, flag.ID, wasAnnounced))
+		service.logFailure(ctx, flag, service.announceCancellation(ctx, flag.FleetID, flag.ID))
 	})
 	return true, nil
 }

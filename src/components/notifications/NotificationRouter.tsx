@@ -3,7 +3,7 @@ import { useRuntime } from '../../hooks/useServices';
 import { selectIsOfficerLocked } from '../../store/officerLockSelectors';
 import { useOpenNotification } from './useOpenNotification';
 
-/** Opens the item of a pressed push. Local alerts name no screen, and only open the app. */
+/** Opens the item of a pressed notification. One that names no screen only opens the app. */
 export function NotificationRouter(): ReactNode {
   const { native, store } = useRuntime();
   const openNotification = useOpenNotification();

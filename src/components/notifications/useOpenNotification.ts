@@ -12,7 +12,8 @@ const TAB_NAMES: string[] = [
   'Settings',
 ] satisfies (keyof TabParams)[];
 
-type Destination = Pick<InboxEntry, 'id' | 'screen' | 'params'>;
+/** A notification that the phone made itself has no inbox entry, and so no `id`. */
+type Destination = Pick<InboxEntry, 'screen' | 'params'> & { id?: string };
 
 /** Returns a function that marks an inbox entry as read and opens what it is about. */
 export function useOpenNotification(): (destination: Destination) => void {
@@ -20,7 +21,9 @@ export function useOpenNotification(): (destination: Destination) => void {
   const [markRead] = useMarkNotificationReadMutation();
   return useCallback(
     ({ id, screen, params }) => {
-      markRead(id);
+      if (id) {
+        markRead(id);
+      }
       navigation.dispatch(
         TAB_NAMES.includes(screen)
           ? CommonActions.navigate('Tabs', { screen, params }, { pop: true })

@@ -98,9 +98,7 @@ export class Outbox {
    */
   flush(): Promise<boolean> {
     this.urgentLane.flush();
-    this.isFlushRequested = true;
-    this.activeFlush ??= Promise.resolve().then(() => this.drainQueue());
-    return this.activeFlush;
+    return this.flushRegularItems();
   }
 
   stop(): void {
@@ -119,6 +117,12 @@ export class Outbox {
     return selectQueuedRecords(this.dependencies.store.getState()).map(record => record.item);
   }
 
+  private flushRegularItems(): Promise<boolean> {
+    this.isFlushRequested = true;
+    this.activeFlush ??= Promise.resolve().then(() => this.drainQueue());
+    return this.activeFlush;
+  }
+
   private async drainQueue(): Promise<boolean> {
     const { store } = this.dependencies;
     clearTimeout(this.retryTimer);
@@ -133,7 +137,10 @@ export class Outbox {
       store.dispatch(syncFailed(toApiError(error)));
       this.failureCount += 1;
       if (this.canSend()) {
-        this.retryTimer = setTimeout(() => this.flush(), getBackoffDelayMs(this.failureCount));
+        this.retryTimer = setTimeout(
+          () => this.flushRegularItems(),
+          getBackoffDelayMs(this.failureCount),
+        );
       }
       return false;
     } finally {
