@@ -3,7 +3,7 @@ import { captureScreen, interceptApi, pressByKey } from '../support/capture';
 import { pressShutter } from '../support/media';
 import { sendMessage } from '../support/messages';
 import { openApp, setOnline, setPermission, test } from '../support/phone';
-import { holdSos, raiseSosFlag, startSosHold } from '../support/sos';
+import { raiseSosFlag, startSosHold } from '../support/sos';
 
 test('driver SOS', async ({ page }) => {
   await openApp(page, await createDriver(await createManager()));
@@ -11,8 +11,8 @@ test('driver SOS', async ({ page }) => {
   // The ring never stands still, so this picture waits for the third haptic instead.
   await page.waitForFunction(() => window.phone.simulator.state.actions.length >= 3);
   await page.screenshot({ path: `screenshots/${test.info().project.name}/sos-hold.png` });
+  await page.getByRole('dialog').waitFor();
   await page.mouse.up();
-  await holdSos(page);
   await captureScreen(page, 'sos-choice');
   await setOnline(page, false);
   await pressByKey(page, 'sos.flag');

@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"dutyline/server/internal/contract"
 	"dutyline/server/internal/mail"
 	"dutyline/server/internal/testutil"
 )

@@ -26,11 +26,10 @@ function SosStatus({ progress, onClose }: { progress: SosProgress; onClose(): vo
   return (
     <>
       <EmptyState {...notice} />
+      {/* Away from where "Flag emergency" was, so that a double tap cannot cancel the flag. */}
+      {cancelAction && <Button variant="secondary" {...cancelAction} />}
       <Button variant="danger" icon="call" {...callAction} />
-      <Button
-        variant="secondary"
-        {...(cancelAction ?? { label: t('common.done'), onPress: finish })}
-      />
+      <Button variant="text" label={t('common.done')} onPress={finish} />
     </>
   );
 }
