@@ -48,3 +48,12 @@ export function isFileExpired(file: LocalFile, nowMs: number): boolean {
   const isUnsent = file.state === 'queued' || file.state === 'rejected';
   return !isUnsent && !file.isDocument && nowMs - file.storedAtMs > RETENTION_MS;
 }
+
+/** Turns `cab_card.pdf` into `Cab card`. */
+export function suggestTitle(fileName: string): string {
+  const words = fileName
+    .replace(/\.\w+$/, '')
+    .replace(/_+/g, ' ')
+    .trim();
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}

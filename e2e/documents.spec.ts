@@ -1,0 +1,74 @@
+import { callApi, createDriver, createManager } from './support/api';
+import { chooseFile, createFile, pickFile } from './support/media';
+import {
+  expect,
+  fillFields,
+  findText,
+  getSimulatorState,
+  openApp,
+  openTab,
+  pressButton,
+  setOnline,
+  test,
+} from './support/phone';
+
+async function openDocumentForm(page, manager) {
+  await openApp(page, manager);
+  await openTab(page, 'Console');
+  await openTab(page, 'Assign');
+  await openTab(page, 'Documents');
+  await pressButton(page, 'Add a document');
+}
+
+test('a shared document opens with no signal after a restart', async ({ page, secondPage }) => {
+  const manager = await createManager();
+  const driver = await createDriver(manager);
+  await openDocumentForm(secondPage, manager);
+  await pickFile(secondPage, 'pdf');
+  await fillFields(secondPage, { Title: 'Insurance card' });
+  await pressButton(secondPage, 'Share document');
+  await expect(
+    secondPage.getByRole('button', { name: 'Insurance card, All drivers' }),
+  ).toBeVisible();
+  await openApp(page, driver);
+  await pressButton(page, 'Documents');
+  await pressButton(page, 'Download all');
+  await expect(findText(page, '1 of 1 available offline')).toBeVisible();
+
+  await setOnline(page, false);
+  await page.reload();
+  await pressButton(page, 'Documents');
+  await pressButton(page, 'Insurance card, Available offline');
+
+  await expect
+    .poll(async () => (await getSimulatorState(page)).actions.map(action => action.detail))
+    .toContain('Viewer: Insurance card');
+});
+
+test('a document that was never opened says that it needs signal', async ({ page }) => {
+  const manager = await createManager();
+  await callApi(manager, 'POST', '/documents', {
+    title: 'Permit',
+    fileId: await createFile(page, manager, 'pdf'),
+  });
+  await openApp(page, await createDriver(manager));
+  await pressButton(page, 'Documents');
+  await expect(findText(page, 'Permit')).toBeVisible();
+  await setOnline(page, false);
+
+  await pressButton(page, 'Permit, Not downloaded');
+
+  await expect(findText(page, 'This document is not on your phone yet')).toBeVisible();
+});
+
+test('a file that only has the name of a PDF is refused', async ({ page }) => {
+  await openDocumentForm(page, await createManager());
+
+  await chooseFile(page, {
+    name: 'notes.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('plain text'),
+  });
+
+  await expect(findText(page, 'Dutyline accepts JPEG, PNG, WebP, PDF, MP4 and MOV')).toBeVisible();
+});
