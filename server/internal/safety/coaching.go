@@ -19,6 +19,7 @@ import (
 	"dutyline/server/internal/database"
 	"dutyline/server/internal/hos"
 	"dutyline/server/internal/realtime"
+	"dutyline/server/internal/training"
 )
 
 // CoachingTask is a manager's note to a driver, optionally with an event and a training module to view.
@@ -104,7 +105,7 @@ func prepareCoachingLinks(tx *gorm.DB, caller auth.Principal, task CoachingTask)
 	if task.ModuleID == nil {
 		return nil
 	}
-	return apperror.NewNotFound("training module", *task.ModuleID) // UNIMPLEMENTED
+	return training.AssignModule(tx, task.FleetID, *task.ModuleID, task.DriverID)
 }
 
 // ListCoachingTasks returns a page of the fleet's coaching tasks.

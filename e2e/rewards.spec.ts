@@ -1,0 +1,93 @@
+import { buildItem, createVehicle, listServerItems, syncItems } from './support/api';
+import {
+  chooseOption,
+  expect,
+  fillFields,
+  findText,
+  openApp,
+  openTab,
+  pressButton,
+  setOnline,
+  test,
+} from './support/phone';
+import { AFTERNOON_TIMEZONE, createAfternoonFleet, syncSixDayStreak } from './support/safety';
+
+test.use({ timezoneId: AFTERNOON_TIMEZONE });
+
+async function goOffDuty(page) {
+  await openTab(page, 'Hours');
+  await chooseOption(page, 'Off Duty');
+}
+
+test('acceptance 9: a seventh safe day awards the badge, in the recap and on Rewards', async ({
+  page,
+}) => {
+  const { driver } = await createAfternoonFleet();
+  await syncSixDayStreak(driver);
+  await openApp(page, driver);
+  await pressButton(page, 'Rewards');
+  await expect(findText(page, '6-day streak')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await goOffDuty(page);
+
+  await expect(findText(page, /^New badge$/)).toBeVisible();
+  await expect(findText(page, /^7 safe days$/)).toBeVisible();
+  await pressButton(page, 'Done');
+  await openTab(page, 'Home');
+  await pressButton(page, 'Rewards');
+  await expect(page.getByRole('button', { name: /^7 safe days, Earned/ })).toBeVisible();
+});
+
+test('acceptance 11: kudos appears in the feed and adds 5 points to the leaderboard', async ({
+  page,
+  secondPage,
+}) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await openApp(secondPage, manager);
+  await openTab(secondPage, 'Console');
+  await openTab(secondPage, 'Kudos');
+  await pressButton(secondPage, 'Send kudos');
+  await pressButton(secondPage, 'Driver, Choose');
+  await chooseOption(secondPage, 'Maya Reyes');
+  await fillFields(secondPage, { Message: 'Smooth run through the ice.' });
+  await pressButton(secondPage, 'Send');
+  await expect(findText(secondPage, /^Dana Cole to Maya Reyes/)).toBeVisible();
+  await openApp(page, driver);
+
+  await pressButton(page, 'Rewards');
+
+  await expect(page.getByRole('group', { name: 'Rank 1, You, 5 points' })).toBeVisible();
+  await expect(findText(page, 'Smooth run through the ice.')).toBeVisible();
+});
+
+test('an offline recap shows what the phone knows, and the rest on reconnecting', async ({
+  page,
+}) => {
+  const { driver } = await createAfternoonFleet();
+  await syncSixDayStreak(driver);
+  await openApp(page, driver);
+  await setOnline(page, false);
+  await goOffDuty(page);
+  await expect(findText(page, /^This is what your phone knows/)).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Driving: 5:40' })).toBeVisible();
+
+  await setOnline(page, true);
+
+  await expect(findText(page, '7-day streak')).toBeVisible();
+});
+
+test('the recap lets the driver leave the vehicle', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  const vehicle = await createVehicle(manager);
+  await syncItems(driver, [buildItem(driver, 'vehicleSelection', { vehicleId: vehicle.id })]);
+  await openApp(page, driver);
+  await pressButton(page, /^Today's recap/);
+
+  await pressButton(page, /^Leave Unit 214/);
+
+  await expect(findText(page, 'Nothing left to do')).toBeVisible();
+  await expect
+    .poll(async () => (await listServerItems(driver, 'vehicleSelection')).map(item => item.payload))
+    .toContainEqual({});
+});

@@ -1,0 +1,122 @@
+import { createFile } from './support/media';
+import {
+  chooseOption,
+  expect,
+  fillFields,
+  findText,
+  openApp,
+  openTab,
+  pressButton,
+  setOnline,
+  test,
+} from './support/phone';
+import {
+  createAfternoonFleet,
+  createCoachingTask,
+  createSpeedingEvent,
+  fetchSafetySummary,
+} from './support/safety';
+
+async function openConsoleSafety(page, manager) {
+  await openApp(page, manager);
+  await openTab(page, 'Console');
+  await openTab(page, 'Safety');
+}
+
+async function openSafety(page, driver) {
+  await openApp(page, driver);
+  await pressButton(page, /^Safety(,|$)/);
+}
+
+test('acceptance 8: an acknowledged speeding event of severity 2 in 500 km scores 88', async ({
+  page,
+  secondPage,
+}) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await openConsoleSafety(secondPage, manager);
+  await pressButton(secondPage, 'Log event');
+  await pressButton(secondPage, 'Driver, Choose');
+  await chooseOption(secondPage, 'Maya Reyes');
+  await pressButton(secondPage, 'What happened, Choose');
+  await chooseOption(secondPage, 'Speeding');
+  await openTab(secondPage, '2 · Moderate');
+  await pressButton(secondPage, 'Save event');
+  await expect(findText(secondPage, '1 event in 311 mi')).toBeVisible();
+  await openSafety(page, driver);
+
+  await pressButton(page, 'Acknowledge');
+
+  await expect(page.getByRole('img', { name: 'Safety score 88 of 100' })).toBeVisible();
+  await expect(findText(page, '−12 points')).toBeVisible();
+  await expect
+    .poll(async () => (await fetchSafetySummary(driver)).events[0].acknowledgedAt)
+    .toBeDefined();
+});
+
+test('a comment written offline reaches the manager', async ({ page, secondPage }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await createSpeedingEvent(manager, driver);
+  await openSafety(page, driver);
+  await pressButton(page, 'Comment');
+  await setOnline(page, false);
+  await fillFields(page, { 'Your comment': 'The sign was down.' });
+  await pressButton(page, 'Send comment');
+  await expect(page.getByRole('button', { name: 'Edit comment' })).toBeVisible();
+
+  await setOnline(page, true);
+
+  await openConsoleSafety(secondPage, manager);
+  await openTab(secondPage, 'Events');
+  await pressButton(secondPage, /^Speeding, Maya Reyes/);
+  await expect(findText(secondPage, 'The sign was down.')).toBeVisible();
+});
+
+test('voiding an event restores the score', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await createSpeedingEvent(manager, driver);
+  await openConsoleSafety(page, manager);
+  await pressButton(page, /^Maya Reyes, Safety score 88/);
+  await pressButton(page, /^Speeding, Maya Reyes/);
+
+  await pressButton(page, /^Void event,/);
+  await pressButton(page, 'Void event');
+
+  await expect(findText(page, /^Voided$/)).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('img', { name: 'Safety score 100 of 100' })).toBeVisible();
+});
+
+test('a manager assigns coaching for an event and sees it in the list', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  const event = await createSpeedingEvent(manager, driver);
+  await openConsoleSafety(page, manager);
+  await openTab(page, 'Events');
+  await pressButton(page, /^Speeding, Maya Reyes/);
+  await pressButton(page, 'Assign coaching');
+
+  await fillFields(page, { 'Note to the driver': 'Watch the work zones.' });
+  await pressButton(page, 'Assign');
+
+  await expect(page.getByRole('heading', { name: 'Safety event' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Coaching');
+  await expect(findText(page, 'Watch the work zones.')).toBeVisible();
+  expect((await fetchSafetySummary(driver)).coachingTasks[0].event.id).toBe(event.id);
+});
+
+test('coaching can be completed only after its clip has played', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await openSafety(page, driver);
+  const media = { fileId: await createFile(page, manager, 'video'), kind: 'video' };
+  const event = await createSpeedingEvent(manager, driver, { media });
+  await createCoachingTask(manager, driver, { eventId: event.id });
+  await pressButton(page, /^Speeding, Due/);
+  await expect(page.getByRole('button', { name: 'Watch the clip to continue' })).toBeDisabled();
+
+  await pressButton(page, /Clip of the event$/);
+  await pressButton(page, 'Mark complete');
+
+  await expect
+    .poll(async () => (await fetchSafetySummary(driver)).coachingTasks[0].completedAt)
+    .toBeDefined();
+});

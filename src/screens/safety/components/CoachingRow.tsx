@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CoachingTask } from '../../../api/generated/endpoints';
+import { ListRow } from '../../../components/ListRow';
+import { useFormat } from '../../../hooks/useFormat';
+import { CoachingStatusChip } from './CoachingStatusChip';
+
+export function CoachingRow({ task }: { task: CoachingTask }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const fallbackTitle = task.event
+    ? t(`safety.types.${task.event.type}`)
+    : t('safety.coaching.noteTitle');
+  return (
+    <ListRow
+      icon={task.module || task.event?.media ? 'play' : 'document-text'}
+      tone="violet"
+      title={task.module?.title ?? fallbackTitle}
+      subtitle={t('safety.coaching.due', { date: format.logDate(task.dueDate) })}
+      trailing={<CoachingStatusChip task={task} />}
+      onPress={() => navigation.navigate('Coaching', { coachingTaskId: task.id })}
+    />
+  );
+}
