@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"dutyline/server/internal/apiclient"
 	"dutyline/server/internal/contract"
@@ -44,12 +45,11 @@ var kudosMessages = []struct {
 func (seed *seeder) seedSafety() {
 	var modules []contract.TrainingModuleSummary
 	seed.call(seed.manager, http.MethodGet, "/training/modules", nil, &modules)
-	for index, incident := range safetyIncidents {
-		var moduleID *uuid.UUID
-		if index == 0 && len(modules) > 0 {
-			moduleID = &modules[0].ID
-		}
-		seed.seedIncident(incident, moduleID)
+	speedModule, _ := lo.Find(modules, func(module contract.TrainingModuleSummary) bool {
+		return module.Title == "Speed and following distance"
+	})
+	for _, incident := range safetyIncidents {
+		seed.seedIncident(incident, lo.Ternary(incident.eventType == contract.SafetyEventTypeSpeeding, &speedModule.ID, nil))
 	}
 	for _, kudos := range kudosMessages {
 		seed.runAt(seed.now.Add(-kudos.age), func() {

@@ -33,7 +33,6 @@ function CoachingMaterial({
 }): ReactNode {
   const { module } = task;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const coachName = task.coachName ?? t('common.roles.manager');
   return (
     <>
