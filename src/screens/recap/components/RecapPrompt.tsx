@@ -26,7 +26,10 @@ export function RecapPrompt(): ReactNode {
       isOfficerLocked: selectIsOfficerLocked(store.getState()),
     };
     if (lastChange && shouldOpenRecap(lastChange, context)) {
-      runInBackground(localValues.set(LAST_RECAP_DATE, getLogDate(context.now, context.timezone)));
+      runInBackground(
+        'store the recap date',
+        localValues.set(LAST_RECAP_DATE, getLogDate(context.now, context.timezone)),
+      );
       navigation.navigate('Recap');
     }
   }, [lastChange, navigation, store, clock, native, deviceId, localValues]);
