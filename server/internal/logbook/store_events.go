@@ -120,9 +120,10 @@ func (service Service) reportOutOfServiceDriving(batch *datasync.Batch, events [
 			En: fmt.Sprintf("Unit %s is moving while out of service", driven.UnitNo),
 			Es: fmt.Sprintf("La unidad %s se mueve estando fuera de servicio", driven.UnitNo),
 		},
-		Body:   notification.Text{En: "It has an unsafe defect that is not resolved.", Es: "Tiene un defecto peligroso sin resolver."},
-		Screen: "DriverDetail",
-		Params: map[string]string{"driverId": batch.Caller.UserID.String()},
+		Body:      notification.Text{En: "It has an unsafe defect that is not resolved.", Es: "Tiene un defecto peligroso sin resolver."},
+		SubjectID: &batch.Caller.UserID,
+		Screen:    "DriverDetail",
+		Params:    map[string]string{"driverId": batch.Caller.UserID.String()},
 	}
 	batch.AfterCommit(func(ctx context.Context) {
 		notification.Service{Dependencies: service.Dependencies}.SendToManagers(ctx, notice, batch.Caller.FleetID)

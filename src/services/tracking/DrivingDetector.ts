@@ -7,6 +7,7 @@ import {
 } from '../../domain/drivingDetection/decideStatus';
 import { applyFix, type Fix, type Motion } from '../../domain/drivingDetection/motion';
 import { toTimestamp, type UnixSeconds } from '../../domain/time';
+import { selectLogbook } from '../../store/logbookSelectors';
 import { selectDutyContext } from '../../store/trackingSelectors';
 import { detectionChanged } from '../../store/trackingSlice';
 import { createSerialQueue } from '../createSerialQueue';
@@ -19,6 +20,7 @@ import { MAXIMUM_POSITION_AGE_SECONDS } from './getCurrentPosition';
 /** Feeds fixes to the rules of `domain/drivingDetection`, and records what they decide. */
 export class DrivingDetector {
   private motion?: Motion;
+  private lastMovementAt: UnixSeconds = 0;
   private readonly enqueueWork = createSerialQueue('update the driving detection');
   private isStopped = false;
   private readonly distance: DistanceRecorder;
@@ -56,7 +58,11 @@ export class DrivingDetector {
     const duty = selectDutyContext(store.getState(), now);
     this.motion = fix ? applyFix(this.motion, fix) : this.motion;
     const newMotion = this.motion?.lastFix === fix ? this.motion : undefined;
-    const decision = decideStatus(this.motion, duty, now);
+    if (newMotion?.run.speedClass === 'moving') {
+      this.lastMovementAt = newMotion.lastFix.time;
+    }
+    const isSuspended = duty.isSuspended || this.isAwayFromVehicle(duty);
+    const decision = decideStatus(this.motion, { ...duty, isSuspended }, now);
 
     this.publish(decision, now);
     if (decision.type === 'change') {
@@ -70,6 +76,17 @@ export class DrivingDetector {
     }
     await this.updateCoverage(duty, newMotion, now);
     await this.updateDistance(duty, decision, newMotion);
+  }
+
+  /** A second phone left at home sees a standstill, and must not end the Driving that the first records. */
+  private isAwayFromVehicle(duty: DutyContext): boolean {
+    const { store, deviceId, native } = this.services;
+    return (
+      duty.status === 'D' &&
+      selectLogbook(store.getState()).lastStatusChange?.deviceId !== deviceId &&
+      this.lastMovementAt < duty.statusStart &&
+      !native.lifecycle.isForeground()
+    );
   }
 
   private publish(decision: StatusDecision, now: UnixSeconds): void {
