@@ -1,3 +1,4 @@
+import { callApi } from './support/api';
 import { createFile } from './support/media';
 import {
   chooseOption,
@@ -119,4 +120,17 @@ test('coaching can be completed only after its clip has played', async ({ page }
   await expect
     .poll(async () => (await fetchSafetySummary(driver)).coachingTasks[0].completedAt)
     .toBeDefined();
+});
+
+test('coaching with an unviewed lesson stays locked, and opens that lesson', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  const [module] = await callApi(manager, 'GET', '/training/modules');
+  await createCoachingTask(manager, driver, { moduleId: module.id });
+  await openSafety(page, driver);
+  await pressButton(page, new RegExp(`^${module.title}, Due`));
+  await expect(page.getByRole('button', { name: 'View the lesson to continue' })).toBeDisabled();
+
+  await pressButton(page, new RegExp(`^${module.title}, Open the lesson`));
+
+  await expect(page.getByRole('heading', { name: module.title }).first()).toBeVisible();
 });

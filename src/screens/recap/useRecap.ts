@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useGetRecapQuery, type Recap } from '../../api/generated/endpoints';
+import { api, useGetRecapQuery, type Recap } from '../../api/generated/endpoints';
 import type { LogDate } from '../../domain/logDay';
 import { useUserServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../store/hooks';
@@ -13,23 +13,27 @@ type RecapState = {
 
 /** Sends the outbox and then loads the recap, again whenever the connection returns. */
 export function useRecap(today: LogDate): RecapState {
-  const { outbox } = useUserServices();
+  const { outbox, store } = useUserServices();
   const isOnline = useAppSelector(state => state.device.isOnline);
-  const [isFlushed, setIsFlushed] = useState(false);
-  const query = useGetRecapQuery(undefined, { skip: !isFlushed });
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const query = useGetRecapQuery(undefined, { skip: !hasLoaded, refetchOnMountOrArgChange: false });
+  const [error, setError] = useState<unknown>();
   const reload = useCallback(async () => {
-    setIsFlushed(false);
+    setError(undefined);
     await outbox.flush();
-    setIsFlushed(true);
-  }, [outbox]);
+    const result = await store.dispatch(
+      api.endpoints.getRecap.initiate(undefined, { subscribe: false, forceRefetch: true }),
+    );
+    // Until a request succeeds, the cached recap predates the records that were just sent.
+    setHasLoaded(wasLoaded => wasLoaded || result.isSuccess);
+    setError(result.error);
+  }, [outbox, store]);
   useEffect(() => {
     reload();
   }, [reload, isOnline, today]);
-  // A cached recap predates the records that were just sent, so it is not shown in their place.
-  const isLoaded = query.isSuccess && !query.isFetching && query.currentData?.date === today;
   return {
-    recap: isLoaded ? query.currentData : undefined,
-    error: query.isFetching ? undefined : query.error,
+    recap: query.currentData?.date === today ? query.currentData : undefined,
+    error,
     reload,
   };
 }

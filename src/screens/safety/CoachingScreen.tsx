@@ -33,6 +33,7 @@ function CoachingMaterial({
 }): ReactNode {
   const { module } = task;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const coachName = task.coachName ?? t('common.roles.manager');
   return (
     <>
@@ -53,6 +54,7 @@ function CoachingMaterial({
             icon={module.isViewed ? 'checkmark' : 'school'}
             tone={module.isViewed ? 'success' : 'violet'}
             title={module.title}
+            onPress={() => navigation.navigate('TrainingModule', { moduleId: module.id })}
             subtitle={t(
               module.isViewed
                 ? 'safety.coaching.trainingViewed'

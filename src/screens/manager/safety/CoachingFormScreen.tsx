@@ -34,8 +34,8 @@ export type CoachingFormParams = { driverId?: string; eventId?: string };
 
 export function CoachingFormScreen({ route }: StaticScreenProps<CoachingFormParams>): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const { timezone } = useAccount().fleet;
+  const format = useFormat(timezone);
   const today = getLogDate(useNow(MINUTE_SECONDS), timezone);
   const [createCoachingTask] = useCreateCoachingTaskMutation();
   // One ID for every attempt, so that a retry after a timeout cannot assign the task twice.

@@ -11,12 +11,13 @@ import { Column, Row } from '../../../components/Layout';
 import { joinDetails } from '../../../domain/text';
 import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
+import { useAccount } from '../../../hooks/useServices';
 import { CoachingStatusChip } from '../../safety/components/CoachingStatusChip';
 import { EVENT_TYPE_ICONS } from '../../safety/eventTypes';
 
 export function ManagedCoachingCard({ task }: { task: CoachingTask }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  const format = useFormat(useAccount().fleet.timezone);
   const confirm = useConfirm();
   const action = useAction();
   const [deleteCoachingTask] = useDeleteCoachingTaskMutation();

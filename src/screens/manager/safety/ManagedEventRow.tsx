@@ -6,6 +6,7 @@ import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
 import { joinDetails } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useAccount } from '../../../hooks/useServices';
 import { EVENT_TYPE_ICONS } from '../../safety/eventTypes';
 
 function EventStatusChip({ event }: { event: SafetyEvent }): ReactNode {
@@ -24,7 +25,7 @@ function EventStatusChip({ event }: { event: SafetyEvent }): ReactNode {
 export function ManagedEventRow({ event }: { event: SafetyEvent }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
+  const format = useFormat(useAccount().fleet.timezone);
   return (
     <ListRow
       icon={EVENT_TYPE_ICONS[event.type]}

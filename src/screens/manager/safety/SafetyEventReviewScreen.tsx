@@ -18,6 +18,7 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
+import { useAccount } from '../../../hooks/useServices';
 import { EventCard } from '../../safety/components/EventCard';
 import { toSafetyMedia } from './toSafetyMedia';
 
@@ -74,7 +75,7 @@ function EventControls({ event }: { event: SafetyEvent }): ReactNode {
 
 function EventStatusBanner({ event }: { event: SafetyEvent }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  const format = useFormat(useAccount().fleet.timezone);
   if (event.voidedAt) {
     return (
       <Banner

@@ -26,8 +26,9 @@ type Props = PropsWithChildren<{ event: SafetyEvent; onClipEnd?(): void }>;
 export function EventCard({ event, onClipEnd, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const format = useFormat();
-  const today = getLogDate(useNow(MINUTE_SECONDS), useAccount().fleet.timezone);
+  const { timezone } = useAccount().fleet;
+  const format = useFormat(timezone);
+  const today = getLogDate(useNow(MINUTE_SECONDS), timezone);
   const dropOutText = t(
     event.dropOutDate > today ? 'safety.event.dropsOut' : 'safety.event.droppedOut',
     { date: format.logDate(event.dropOutDate, 'monthDay') },
@@ -42,11 +43,18 @@ export function EventCard({ event, onClipEnd, children }: Props): ReactNode {
         <Column gap="none" fill>
           <Row gap="sm" justify="space-between">
             <AppText variant="strong">{t(`safety.types.${event.type}`)}</AppText>
-            {event.scoreCost ? (
+            {event.scoreCost !== undefined && (
               <View>
-                <Chip tone="danger" label={t('safety.event.cost', { count: event.scoreCost })} />
+                <Chip
+                  tone="danger"
+                  label={
+                    event.scoreCost > 0
+                      ? t('safety.event.cost', { count: event.scoreCost })
+                      : t('safety.event.costBelowOne')
+                  }
+                />
               </View>
-            ) : null}
+            )}
           </Row>
           <AppText variant="caption" color="muted">
             {joinDetails(format.dateTime(event.occurredAt), event.locationName)}
