@@ -35,6 +35,10 @@ func (seed *seeder) seedMessages() {
 	if seed.err != nil {
 		return
 	}
+	// The earlier seeds' notifications are history, so they do not count as unread.
+	for _, member := range seed.drivers {
+		seed.call(member.session, http.MethodPost, "/inbox/read", nil, nil)
+	}
 	for _, message := range demoMessages {
 		seed.runAt(seed.now.Add(-time.Duration(message.minutesAgo)*time.Minute), func() { seed.sendMessage(message) })
 	}

@@ -48,10 +48,11 @@ func (service Service) announceAcknowledgement(ctx context.Context, flag Flag, m
 	notifications := notification.Service{Dependencies: service.Dependencies}
 	notifications.MarkGroupRead(ctx, buildGroupKey(flag))
 	notifications.SendToUsers(ctx, notification.Notice{
-		Category: "sos",
-		Title:    notification.Text{En: manager.DisplayName + " has seen your SOS", Es: manager.DisplayName + " vio tu SOS"},
-		Body:     notification.Text{En: "Tap to message dispatch.", Es: "Toca para escribir a despacho."},
-		Screen:   "Messages",
+		Category:  "sos",
+		Title:     notification.Text{En: manager.DisplayName + " has seen your SOS", Es: manager.DisplayName + " vio tu SOS"},
+		Body:      notification.Text{En: "Tap to message dispatch.", Es: "Toca para escribir a despacho."},
+		Screen:    "Messages",
+		SubjectID: &manager.UserID,
 	}, flag.DriverID)
 }
 

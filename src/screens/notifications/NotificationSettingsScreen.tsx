@@ -7,7 +7,6 @@ import {
   type OptionalNotificationCategory,
 } from '../../api/generated/endpoints';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { StackHeader } from '../../components/Headers';
@@ -84,16 +83,15 @@ export function NotificationSettingsScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('notifications.title')} />}>
       {!isPermitted && (
-        <Banner
-          tone="warning"
-          icon="notifications-off-outline"
-          title={t('notifications.disabledTitle')}
-          message={t('notifications.disabledMessage')}
-          action={{
-            label: t('notifications.enable'),
-            onPress: () => run(() => requestPermission(runtime, 'notifications')),
-          }}
-        />
+        <RowGroup>
+          <ListRow
+            icon="notifications-off-outline"
+            tone="warning"
+            title={t('notifications.enable')}
+            subtitle={t('notifications.disabledMessage')}
+            onPress={() => run(() => requestPermission(runtime, 'notifications'))}
+          />
+        </RowGroup>
       )}
       <QueryView query={query}>{preferences => <CategoryRows {...preferences} />}</QueryView>
       <AppText variant="caption" color="muted">
