@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeContext';
 import { radii, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** The space kept before the selected pill, so that its neighbour stays in view. */
+const LEADING_MARGIN = 120;
 
 type Props<Value> = {
   tabs: { value: Value; label: string }[];
@@ -18,8 +21,15 @@ export function PillTabs<Value extends string>({
   onSelect,
 }: Props<Value>): ReactNode {
   const { colors } = useTheme();
+  const stripRef = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = offsets[selectedValue] ?? 0;
+  useEffect(() => {
+    stripRef.current?.scrollTo({ x: Math.max(0, selectedOffset - LEADING_MARGIN) });
+  }, [selectedOffset]);
   return (
     <ScrollView
+      ref={stripRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -35,6 +45,9 @@ export function PillTabs<Value extends string>({
             aria-selected={isSelected}
             accessibilityLabel={label}
             onPress={() => onSelect(value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets(known => ({ ...known, [value]: layout.x }))
+            }
           >
             <View
               style={[styles.pill, { backgroundColor: isSelected ? colors.primary : colors.card }]}

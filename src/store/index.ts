@@ -9,7 +9,6 @@ import { preferencesSlice } from './preferencesSlice';
 import { recordsSlice } from './recordsSlice';
 import { sessionSlice } from './sessionSlice';
 import { trackingSlice } from './trackingSlice';
-import { filesSlice } from './filesSlice';
 import { realtimeSlice } from './realtimeSlice';
 
 type CachedQueries = Record<string, { data?: unknown }>;
@@ -32,7 +31,6 @@ const reducers = {
   localValues: localValuesSlice.reducer,
   device: deviceSlice.reducer,
   tracking: trackingSlice.reducer,
-  files: filesSlice.reducer,
   realtime: realtimeSlice.reducer,
   preferences: preferencesSlice.reducer,
   api: api.reducer,

@@ -63,6 +63,10 @@ func SeedOnce(ctx context.Context, server *app.App, clock *Clock, now time.Time)
 	seed.seedRoutes()
 	seed.seedSafety()
 	seed.seedMessages()
+	// Back-dated syncs leave an old time of last contact.
+	for _, member := range seed.drivers {
+		seed.sync(member.session)
+	}
 	for _, job := range server.JobDefinitions {
 		if seed.err == nil {
 			seed.err = job.Run(ctx)

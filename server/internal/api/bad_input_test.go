@@ -84,8 +84,9 @@ func TestBadSyncItemIsAnsweredAndNeverFailsTheBatch(t *testing.T) {
 	fleet := createFleetFixture(testutil.NewServer(t))
 	for _, member := range document.Components.Schemas["SyncItem"].Value.OneOf {
 		kind, payloadSchema := member.Value.Properties["kind"].Value.Enum[0].(string), member.Value.Properties["payload"].Value
+		sample := buildSample(payloadSchema, "", fleet)
 
-		for _, bad := range listMutations(payloadSchema, buildSample(payloadSchema, "", fleet), "payload") {
+		for _, bad := range append(listMutations(payloadSchema, sample, "payload"), mutation{value: sample}) {
 			result := fleet.driver.Sync(fleet.driver.BuildItem(kind, bad.value)).Results[0]
 
 			if payloadSchema.VisitJSON(bad.value) != nil {

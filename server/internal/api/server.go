@@ -97,6 +97,7 @@ func NewServer(dependencies *platform.Dependencies) *Server {
 			server.tasks.ListSyncHandlers(),
 			server.routes.ListSyncHandlers(),
 			server.safety.ListSyncHandlers(),
+			server.training.ListSyncHandlers(),
 		),
 		Sources: []datasync.RecordSource{server.logbooks.ListSyncRecords},
 	}
