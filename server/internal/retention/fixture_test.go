@@ -97,9 +97,10 @@ func (fleet fixture) createAssignments() {
 	})
 	moduleID := createRecord("/training/modules", object{"title": "Backing", "cards": []object{{"kind": "text", "heading": "Before you back", "body": "Get out and look."}}, "quiz": []object{}})
 	for path, body := range map[string]object{
-		"/coaching-tasks": {"id": uuid.New(), "driverId": driverID, "note": personalText, "dueDate": "2026-06-12", "moduleId": moduleID},
-		"/kudos":          {"id": uuid.New(), "driverId": driverID, "text": personalText},
-		"/documents":      {"driverId": driverID, "title": personalText, "fileId": createMarkedFile(manager, personalText)},
+		"/coaching-tasks": {"id": uuid.New(), "driverId": driverID, "note": personalText, "dueDate": "2026-06-12"},
+		"/training/modules/" + moduleID.String() + "/assignments": {"driverIds": []uuid.UUID{driverID}},
+		"/kudos":     {"id": uuid.New(), "driverId": driverID, "text": personalText},
+		"/documents": {"driverId": driverID, "title": personalText, "fileId": createMarkedFile(manager, personalText)},
 	} {
 		manager.Call(http.MethodPost, path, body).RequireSuccess()
 	}
