@@ -4,7 +4,7 @@ import { openApp, pressButton, setOnline, test } from '../support/phone';
 
 test('Today and a driver', async ({ page }) => {
   await openApp(page, await signInToDemo('Dana'));
-  await page.getByRole('button', { name: /^Maya Reyes/ }).waitFor();
+  await page.getByRole('button', { name: /^Dev Okafor/ }).waitFor();
   await captureScreen(page, 'today');
   await pressByKey(page, 'today.allDrivers');
   await captureScreen(page, 'drivers');

@@ -3,6 +3,7 @@ import type { DeletionReceipt, DeletionRequest } from '../api/generated/endpoint
 import { selectQueuedFiles } from '../store/fileSelectors';
 import { selectQueuedRecords, selectRejectedRecords } from '../store/recordSelectors';
 import { deleteLocalFiles } from './files/fileActions';
+import { removePin } from './pin';
 import type { UserServices } from './types';
 import { deleteUserStorage } from './UserStorage';
 
@@ -33,7 +34,7 @@ export async function deleteAccount(
   await session.signOut();
   await Promise.all([
     deleteLocalFiles(services),
-    native.keychain.removeSecret(`pin/${userId}`),
+    removePin(services),
     deleteUserStorage(native.storage, userId),
   ]);
   return receipt;
