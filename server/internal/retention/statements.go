@@ -13,6 +13,7 @@ import (
 var personalDataStatements = []string{
 	`DELETE FROM reset_codes WHERE user_id = @user`,
 	`DELETE FROM driver_positions WHERE driver_id = @user`,
+	`DELETE FROM violation_checks WHERE driver_id = @user`,
 	`DELETE FROM notifications WHERE user_id = @user`,
 	`DELETE FROM notifications WHERE subject_id = @user`,
 	`DELETE FROM notification_preferences WHERE user_id = @user`,
