@@ -1,13 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { ChoiceList } from '../../../components/ChoiceList';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { DriverPickerField } from '../../../components/form/DriverPickerField';
 import { Field } from '../../../components/form/Field';
 import { FormScreen } from '../../../components/form/FormScreen';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
 import type { AuditContent, AuditProblem } from '../../../domain/auditExport';
 import { getInstantAt, getLogDate } from '../../../domain/logDay';
 import { useAccount } from '../../../hooks/useServices';
@@ -33,6 +34,7 @@ export function AuditExportScreen({ route }: StaticScreenProps<AuditExportParams
     problem?.field === field
       ? t(`audit.problems.${problem.code}`, { limit: problem.limit })
       : undefined;
+  const rangeProblem = describeProblem('to');
   return (
     <FormScreen title={t('audit.title')} submitLabel={t('audit.submit')} submission={submission}>
       <DriverPickerField
@@ -44,19 +46,18 @@ export function AuditExportScreen({ route }: StaticScreenProps<AuditExportParams
         driverIds={selection.driverIds}
         onChange={driverIds => updateSelection({ driverIds })}
       />
-      <Row align="flex-start">
+      <Row align="flex-start" wrap>
         {(['from', 'to'] as const).map(field => (
-          <Column key={field} fill>
-            <DateTimeField
-              mode="date"
-              label={t(`audit.${field}`)}
-              errorText={field === 'to' ? describeProblem(field) : undefined}
-              value={getInstantAt(selection[field], '12:00', timezone)}
-              onChange={instant => updateSelection({ [field]: getLogDate(instant, timezone) })}
-            />
-          </Column>
+          <DateTimeField
+            key={field}
+            mode="date"
+            label={t(`audit.${field}`)}
+            value={getInstantAt(selection[field], '12:00', timezone)}
+            onChange={instant => updateSelection({ [field]: getLogDate(instant, timezone) })}
+          />
         ))}
       </Row>
+      {rangeProblem && <Banner tone="danger" icon="alert-circle-outline" title={rangeProblem} />}
       <Field label={t('audit.content')}>
         <Card padding="none">
           <ChoiceList<AuditContent>
