@@ -2,6 +2,7 @@ package training
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
 
@@ -34,6 +35,11 @@ func (service Service) storeView(batch *datasync.Batch, item datasync.Item) (boo
 		return false, err
 	}
 	assignment, err := lockAssignment(batch.Tx, batch.Caller, view.ModuleID)
+	if _, isUnassigned := errors.AsType[*apperror.Error](err); isUnassigned {
+		// The module may have been withdrawn while the driver had no signal. Only an unknown one is refused.
+		_, err := loadModule(batch.Tx, batch.Caller.FleetID, view.ModuleID)
+		return false, err
+	}
 	if err != nil {
 		return false, err
 	}

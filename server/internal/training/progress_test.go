@@ -90,3 +90,12 @@ func TestViewDoesNotPassAModuleWithAQuiz(t *testing.T) {
 	assert.NotNil(t, assigned.getProgress().ViewedAt)
 	assert.Nil(t, assigned.getProgress().PassedAt)
 }
+
+func TestViewOfAWithdrawnModuleIsAcceptedAndIgnored(t *testing.T) {
+	assigned := createFixture(t, 0)
+	assigned.manager.Call(http.MethodDelete, assigned.path+"/assignments/"+assigned.driver.User.ID.String(), nil).RequireSuccess()
+
+	assigned.driver.RequireSync(assigned.driver.BuildItem("trainingView", contract.TrainingView{ModuleID: assigned.moduleID}))
+
+	assert.Empty(t, assigned.listDriversModules())
+}

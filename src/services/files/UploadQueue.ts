@@ -14,6 +14,7 @@ const REJECTION_STATUSES = [400, 409, 413, 415];
 export class UploadQueue {
   private readonly abortController = new AbortController();
   private isDraining = false;
+  private isDrainRequested = false;
   private failureCount = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
 
@@ -21,6 +22,7 @@ export class UploadQueue {
 
   /** Never rejects: a failure schedules the next attempt. */
   async drain(): Promise<void> {
+    this.isDrainRequested = this.isDraining;
     if (this.isDraining) {
       return;
     }
@@ -34,7 +36,9 @@ export class UploadQueue {
     } catch {
       this.failureCount += 1;
       if (!this.abortController.signal.aborted) {
-        this.retryTimer = setTimeout(() => this.drain(), getBackoffDelayMs(this.failureCount));
+        // A request during the failed upload, such as a reconnection, skips the delay.
+        const delayMs = this.isDrainRequested ? 0 : getBackoffDelayMs(this.failureCount);
+        this.retryTimer = setTimeout(() => this.drain(), delayMs);
       }
     } finally {
       this.isDraining = false;

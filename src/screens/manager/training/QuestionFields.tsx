@@ -46,6 +46,7 @@ export function QuestionFields({
         control={control}
         name={`quiz.${index}.text`}
         rule={rules.text}
+        kind="multiline"
         label={t('training.editor.questionText')}
       />
       <Column role="radiogroup">
@@ -111,6 +112,7 @@ export function QuestionFields({
         control={control}
         name={`quiz.${index}.explanation`}
         rule={rules.explanation}
+        kind="multiline"
         label={t('training.editor.explanation')}
       />
     </>

@@ -54,7 +54,7 @@ export function LessonCard({
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: 140 },
+  banner: { minHeight: 180 },
   text: { paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
   body: { fontSize: 18, lineHeight: 27 },
 });
