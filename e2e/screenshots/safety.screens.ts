@@ -91,7 +91,10 @@ test.describe('in the afternoon', () => {
     await pressByKey(page, 'common.tabs.Hours', 'tab');
     await pressByKey(page, 'common.statuses.OFF', 'radio');
     await captureScreen(page, 'recap');
+    await pressByKey(page, 'common.done');
     await setOnline(page, false);
+    await pressByKey(page, 'common.tabs.Home', 'tab');
+    await pressByKey(page, 'rewards.recap.title');
     await captureScreen(page, 'recap-offline');
   });
 });
