@@ -1,5 +1,5 @@
 import { signInToDemo } from '../support/api';
-import { captureScreen, pressByKey } from '../support/capture';
+import { captureScreen, pressByKey, translate } from '../support/capture';
 import { drawStroke, pressShutter } from '../support/media';
 import { openApp, pressButton, setOnline, setPermission, test } from '../support/phone';
 
@@ -18,6 +18,10 @@ test('the camera and its permission', async ({ page }) => {
   await pressByKey(page, 'media.camera.requestable.action');
   await captureScreen(page, 'camera');
   await pressShutter(page);
+  await pressByKey(page, 'common.tabs.Settings', 'tab');
+  await pressByKey(page, 'sync.title');
+  await page.getByText(await translate(page, 'media.queue.waiting', { count: 1 })).waitFor();
+  await captureScreen(page, 'sync-uploads');
 });
 
 test('the signature pad', async ({ page }) => {

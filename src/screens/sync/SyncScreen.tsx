@@ -4,11 +4,13 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { StackHeader } from '../../components/Headers';
+import { UploadStatus } from '../../components/media/UploadStatus';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { useAction } from '../../hooks/useAction';
 import { useUserServices } from '../../hooks/useServices';
 import { describeError } from '../../i18n/describeError';
+import { selectQueuedFiles, selectRejectedFiles } from '../../store/fileSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectQueuedRecords, selectRejectedRecords } from '../../store/recordSelectors';
 import { UnsentRecordRow } from './components/UnsentRecordRow';
@@ -20,6 +22,9 @@ export function SyncScreen(): ReactNode {
   const queued = useAppSelector(selectQueuedRecords);
   const rejected = useAppSelector(selectRejectedRecords);
   const error = useAppSelector(state => state.records.syncError);
+  const hasUnsentFiles = useAppSelector(
+    state => selectQueuedFiles(state).length + selectRejectedFiles(state).length > 0,
+  );
   return (
     <Screen
       isScrollable={false}
@@ -47,13 +52,18 @@ export function SyncScreen(): ReactNode {
             />
           )
         }
+        footer={<UploadStatus />}
         empty={
-          <EmptyState
-            icon="cloud-done-outline"
-            tone="success"
-            title={t('sync.emptyTitle')}
-            message={t('sync.emptyMessage')}
-          />
+          hasUnsentFiles ? (
+            <></>
+          ) : (
+            <EmptyState
+              icon="cloud-done-outline"
+              tone="success"
+              title={t('sync.emptyTitle')}
+              message={t('sync.emptyMessage')}
+            />
+          )
         }
       />
     </Screen>
