@@ -15,7 +15,7 @@ type StatusChangeFlow = {
   sheet: ReactNode;
 };
 
-/** Changes the duty status. Driving first needs a vehicle that is in service, if the fleet has any. */
+/** Changes the duty status. Driving first needs a vehicle that is in service, if the fleet has vehicles. */
 export function useStatusChange(): StatusChangeFlow {
   const { t } = useTranslation();
   const services = useUserServices();
