@@ -10,6 +10,7 @@ import {
   expect,
   findText,
   getSimulatorState,
+  installClock,
   openApp,
   pressButton,
   setGps,
@@ -20,7 +21,7 @@ import {
 async function openAppWithStatus(page, status) {
   const driver = await createDriver(await createManager());
   await syncItems(driver, [buildStatusChange(driver, status, 60)]);
-  await page.clock.install();
+  await installClock(page);
   await openApp(page, driver);
   await expect(page.getByRole('button', { name: /^Change status/ })).toBeVisible();
   return driver;

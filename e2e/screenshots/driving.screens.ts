@@ -6,12 +6,12 @@ import {
   syncItems,
 } from '../support/api';
 import { captureScreen, pressByKey } from '../support/capture';
-import { openApp, setGps, setOnline, setPermission, test } from '../support/phone';
+import { installClock, openApp, setGps, setOnline, setPermission, test } from '../support/phone';
 
 async function openAppWhileDriving(page, drivingMinutes) {
   const driver = await createDriver(await createManager());
   await syncItems(driver, [buildStatusChange(driver, 'D', drivingMinutes)]);
-  await page.clock.install();
+  await installClock(page);
   await openApp(page, driver);
 }
 
@@ -23,7 +23,7 @@ async function driveOffline(page, speedKmh, duration) {
 }
 
 test('the Driving screen', async ({ page }) => {
-  await page.clock.install();
+  await installClock(page);
   await openApp(page, await signInToDemo('Maya'));
   await page.waitForLoadState('networkidle');
   await driveOffline(page, 95, '01:05');

@@ -19,6 +19,24 @@ export function setOnline(page, isOnline) {
   return page.evaluate(value => window.phone.simulator.update({ isOnline: value }), isOnline);
 }
 
+/**
+ * Lets a test run the phone's clock forward. The server's clock does not follow, and the app would
+ * correct itself back at its next sync, so the responses carry the phone's time instead.
+ */
+export async function installClock(page) {
+  await page.clock.install();
+  await page.addInitScript(() => {
+    const { get } = Object.getOwnPropertyDescriptor(XMLHttpRequest.prototype, 'responseText');
+    Object.defineProperty(XMLHttpRequest.prototype, 'responseText', {
+      get() {
+        return get
+          .call(this)
+          .replace(/"serverTime":"[^"]+"/, `"serverTime":"${new Date().toISOString()}"`);
+      },
+    });
+  });
+}
+
 export function setGps(page, changes) {
   return page.evaluate(value => window.phone.simulator.setGps(value), changes);
 }

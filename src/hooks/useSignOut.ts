@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components/ConfirmProvider';
 import { selectDutyStatus } from '../store/logbookSelectors';
-import { selectQueuedRecords } from '../store/recordSelectors';
+import { selectUnsentCount } from '../store/unsentSelectors';
 import { useAction } from './useAction';
 import { useUserServices } from './useServices';
 
@@ -12,10 +12,10 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
   const { run } = useAction();
   return async () => {
-    const queuedCount = selectQueuedRecords(store.getState()).length;
+    const unsentCount = selectUnsentCount(store.getState());
     const status = selectDutyStatus(store.getState());
     const warnings = [
-      queuedCount > 0 && t('settings.signOutUnsent', { count: queuedCount }),
+      unsentCount > 0 && t('settings.signOutUnsent', { count: unsentCount }),
       (status === 'D' || status === 'ON') &&
         t('settings.signOutOnDuty', { status: t(`common.statuses.${status}`) }),
     ].filter(Boolean);

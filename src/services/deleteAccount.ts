@@ -1,7 +1,6 @@
 import { createApiError } from '../api/apiError';
 import type { DeletionReceipt, DeletionRequest } from '../api/generated/endpoints';
-import { selectQueuedFiles } from '../store/fileSelectors';
-import { selectQueuedRecords, selectRejectedRecords } from '../store/recordSelectors';
+import { selectUnsentCount } from '../store/unsentSelectors';
 import { deleteLocalFiles } from './files/fileActions';
 import { removePin } from './pin';
 import type { UserServices } from './types';
@@ -9,11 +8,7 @@ import { deleteUserStorage } from './UserStorage';
 
 async function requireEverythingSent({ outbox, store }: UserServices): Promise<void> {
   await outbox.flush();
-  const state = store.getState();
-  const unsentCount =
-    selectQueuedRecords(state).length +
-    selectRejectedRecords(state).length +
-    selectQueuedFiles(state).length;
+  const unsentCount = selectUnsentCount(store.getState());
   if (unsentCount > 0) {
     throw createApiError(
       'unsent_records',

@@ -8,13 +8,13 @@ import { EmptyState } from '../../components/States';
 import { useAccount } from '../../hooks/useServices';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useAppSelector } from '../../store/hooks';
-import { selectQueuedRecords } from '../../store/recordSelectors';
+import { selectQueuedCount } from '../../store/unsentSelectors';
 
 export function DeactivatedScreen(): ReactNode {
   const { t } = useTranslation();
   const { fleet } = useAccount();
   const signOut = useSignOut();
-  const queuedCount = useAppSelector(state => selectQueuedRecords(state).length);
+  const queuedCount = useAppSelector(selectQueuedCount);
   return (
     <Screen footer={<Button label={t('settings.signOut')} onPress={signOut} />}>
       <Column fill justify="center">

@@ -5,15 +5,13 @@ import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useSignOut } from '../../../hooks/useSignOut';
 import { useAppSelector } from '../../../store/hooks';
-import { selectQueuedRecords, selectRejectedRecords } from '../../../store/recordSelectors';
+import { selectUnsentCount } from '../../../store/unsentSelectors';
 
 export function AccountRows(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const signOut = useSignOut();
-  const unsentCount = useAppSelector(
-    state => selectQueuedRecords(state).length + selectRejectedRecords(state).length,
-  );
+  const unsentCount = useAppSelector(selectUnsentCount);
   return (
     <RowGroup>
       <ListRow
