@@ -66,6 +66,7 @@ CREATE TABLE daily_stats (
     total_distance_km double precision NOT NULL,
     PRIMARY KEY (driver_id, date)
 );
+CREATE INDEX daily_stats_safe_day_idx ON daily_stats (driver_id, date) WHERE safe_day;
 
 -- How far each driver's daily_stats have been calculated.
 CREATE TABLE stat_states (

@@ -11,6 +11,7 @@ CREATE TABLE routes (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX routes_fleet_idx ON routes (fleet_id, (status = 'done'), starts_at, id);
+CREATE INDEX routes_fleet_start_idx ON routes (fleet_id, starts_at, id);
 CREATE INDEX routes_driver_idx ON routes (driver_id, starts_at, id);
 CREATE INDEX routes_driver_open_idx ON routes (driver_id) WHERE status <> 'done' AND cancelled_at IS NULL;
 

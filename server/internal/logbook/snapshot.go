@@ -24,9 +24,8 @@ type snapshot struct {
 	PriorHours contract.PriorHours
 	Violations violationsByDate
 	CheckDueAt *time.Time
-	// StoredIDs and Vehicles cover the incoming events only.
-	StoredIDs []uuid.UUID
-	Vehicles  map[uuid.UUID]vehicleState
+	// Vehicles covers the incoming events only.
+	Vehicles map[uuid.UUID]vehicleState
 
 	events []hos.Event
 }
@@ -45,7 +44,6 @@ const snapshotSQL = `SELECT
 			ORDER BY occurred_at DESC, id DESC LIMIT 1),
 		'Violations', (SELECT json_object_agg(date, violations) FROM log_days WHERE driver_id = @driver AND date >= @firstDate),
 		'CheckDueAt', (SELECT due_at FROM violation_checks WHERE driver_id = @driver),
-		'StoredIDs', (SELECT json_agg(id) FROM duty_events WHERE driver_id = @driver AND id = ANY(CAST(@eventIDs AS uuid[]))),
 		'Vehicles', (SELECT json_object_agg(id, json_build_object('UnitNo', unit_no, 'OutOfService', out_of_service))
 			FROM vehicles WHERE fleet_id = @fleet AND id = ANY(CAST(@vehicleIDs AS uuid[])))),
 	(SELECT string_agg(uuid_send(id) || timestamptz_send(start_at) || timestamptz_send(coalesce(end_at, start_at))
@@ -67,7 +65,6 @@ func loadSnapshot(db *gorm.DB, driver auth.Principal, since time.Time, incoming 
 		"fleet":      driver.FleetID,
 		"since":      since,
 		"firstDate":  hos.FormatLogDate(since, driver.Location),
-		"eventIDs":   formatUUIDArray(listEventIDs(incoming)),
 		"vehicleIDs": formatUUIDArray(listVehicleIDs(incoming)),
 	}).Row().Scan(&state, &packedEvents)
 	if err != nil {

@@ -15,6 +15,7 @@ import (
 	"dutyline/server/internal/apperror"
 	"dutyline/server/internal/contract"
 	"dutyline/server/internal/datasync"
+	"dutyline/server/internal/hos"
 	"dutyline/server/internal/notification"
 )
 
@@ -59,7 +60,9 @@ func (service Service) storeNewEvents(batch *datasync.Batch, events []DutyEvent)
 	if err != nil {
 		return nil, err
 	}
-	events = lo.Reject(events, func(event DutyEvent, _ int) bool { return lo.Contains(current.StoredIDs, event.ID) })
+	// The snapshot reaches back past the earliest event, so it holds any that an earlier attempt stored.
+	storedIDs := lo.SliceToMap(current.events, func(event hos.Event) (uuid.UUID, bool) { return event.ID, true })
+	events = lo.Reject(events, func(event DutyEvent, _ int) bool { return storedIDs[event.ID] })
 	if len(events) == 0 {
 		return nil, nil
 	}

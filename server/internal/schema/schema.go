@@ -10,16 +10,14 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/google/uuid"
 
 	"dutyline/server"
 	"dutyline/server/internal/apperror"
 )
 
-const (
-	// withoutNULPattern excludes the one character that PostgreSQL cannot store in text.
-	withoutNULPattern = `^[^\x00]*$`
-	uuidPattern       = `^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$`
-)
+// withoutNULPattern excludes the one character that PostgreSQL cannot store in text.
+const withoutNULPattern = `^[^\x00]*$`
 
 // GetDocument returns the parsed API contract, which callers must not modify.
 var GetDocument = sync.OnceValues(func() (*openapi3.T, error) {
@@ -27,7 +25,7 @@ var GetDocument = sync.OnceValues(func() (*openapi3.T, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
 	}
-	openapi3.DefineStringFormatValidator("uuid", openapi3.NewRegexpFormatValidator(uuidPattern))
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
 	visited := map[*openapi3.Schema]bool{}
 	for _, reference := range document.Components.Schemas {
 		forbidNUL(reference, visited)
