@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentVehicle } from '../../store/vehicleSelectors';
 import { Chip } from '../Chip';
 import { Touchable } from '../Touchable';
 import { VehicleSheet } from './VehicleSheet';
+
+/** Below this width, in text-scaled points, Home's header has room only for the unit number. */
+const FULL_LABEL_WIDTH = 390;
 
 /** Shows the selected vehicle, and opens the choice of another. */
 export function VehicleChip(): ReactNode {
@@ -13,6 +16,9 @@ export function VehicleChip(): ReactNode {
   const vehicle = useAppSelector(selectCurrentVehicle);
   const [isOpen, setIsOpen] = useState(false);
   const label = vehicle ? t('common.unit', { unitNo: vehicle.unitNo }) : t('hours.vehicle.none');
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < FULL_LABEL_WIDTH;
+  const compactIcon = isCompact ? 'bus-outline' : undefined;
   return (
     <>
       <Touchable
@@ -21,9 +27,9 @@ export function VehicleChip(): ReactNode {
         style={styles.target}
       >
         <Chip
-          label={label}
+          label={isCompact ? (vehicle?.unitNo ?? '+') : label}
           tone={vehicle?.outOfService ? 'danger' : 'neutral'}
-          icon={vehicle?.outOfService ? 'warning' : undefined}
+          icon={vehicle?.outOfService ? 'warning' : compactIcon}
         />
       </Touchable>
       {isOpen && <VehicleSheet onClose={() => setIsOpen(false)} />}
