@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { defineConfig, type Plugin } from 'vite';
 
 const root = import.meta.dirname;
+const sourceDirectory = resolve(root, '../src');
 const port = Number(process.env.PREVIEW_PORT ?? 5173);
 const apiAddress = process.env.LISTEN_ADDRESS ?? '127.0.0.1:8080';
 
@@ -22,7 +23,7 @@ function createWorkletsPlugin(): Plugin {
     name: 'react-native-worklets',
     enforce: 'pre',
     async transform(source, filename) {
-      if (filename.includes('node_modules') || !source.includes('react-native-reanimated')) {
+      if (!filename.startsWith(sourceDirectory) || !source.includes('react-native-reanimated')) {
         return null;
       }
       const result = await transformAsync(source, {
