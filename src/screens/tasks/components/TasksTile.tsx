@@ -1,20 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tile } from '../../../components/Tile';
 import { useTaskGroups } from '../useTaskGroups';
 
-export function TasksTile(): ReactNode {
+// The groups are recalculated each minute, and the count rarely changes.
+const CountedTile = memo(({ todayCount }: { todayCount?: number }): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const groups = useTaskGroups();
   return (
     <Tile
       label={t('tasks.title')}
       icon="clipboard-outline"
       tone="warning"
-      badgeCount={groups?.today.length}
+      badgeCount={todayCount}
       onPress={() => navigation.navigate('Tasks')}
     />
   );
+});
+
+export function TasksTile(): ReactNode {
+  return <CountedTile todayCount={useTaskGroups()?.today.length} />;
 }
