@@ -123,3 +123,13 @@ test('an added vehicle appears in the console', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Unit 214, OK 4TR-881' })).toBeVisible();
 });
+
+test('a sign-in that gets no answer times out with a message', async ({ page }) => {
+  await page.route('**/api/auth/login', () => undefined);
+  await openApp(page);
+  await fillFields(page, { Email: createEmail(), Password: PASSWORD });
+
+  await pressButton(page, 'Sign in');
+
+  await expect(findText(page, 'The server took too long')).toBeVisible({ timeout: 30_000 });
+});
