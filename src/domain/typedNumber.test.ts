@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { parseTypedNumber } from './typedNumber';
 
 test.each([
@@ -27,4 +28,15 @@ test.each([
 
 test('a limit on fraction digits resolves an ambiguous mark to grouping', () => {
   expect(parseTypedNumber('123.456', 'es', 1)).toEqual({ value: 123456 });
+});
+
+test('any text gives a finite value or an error', () => {
+  const texts = fc.string({ unit: fc.constantFrom(...'0123456789.,- e\u00a0'), maxLength: 30 });
+  const property = fc.property(texts, fc.constantFrom('en', 'es'), (text, locale) => {
+    const result = parseTypedNumber(text, locale);
+
+    expect('error' in result || Number.isFinite(result.value)).toBe(true);
+  });
+
+  fc.assert(property, { seed: 395, numRuns: 2000 });
 });
