@@ -10,6 +10,7 @@ import (
 
 	"dutyline/server/internal/auth"
 	"dutyline/server/internal/hos"
+	"dutyline/server/internal/logbook"
 )
 
 // pastDayCount is the number of days before today that a driver must be able to show (49 CFR 395.8(k)).
@@ -59,12 +60,10 @@ func CountUnsignedDays(db *gorm.DB, drivers []auth.Principal, now time.Time) (ma
 func loadEventRows(db *gorm.DB, driverIDs []uuid.UUID, since time.Time) (map[uuid.UUID][]eventRow, error) {
 	var rows []eventRow
 	err := db.Raw(`
-		SELECT driver_id, id, start_at, end_at FROM duty_events WHERE driver_id IN @drivers AND start_at >= @since
-		UNION ALL SELECT driver_id, id, start_at, end_at FROM duty_events WHERE driver_id IN @drivers AND start_at < @since AND end_at > @since
-		UNION ALL SELECT previous.* FROM users, LATERAL (
-			SELECT driver_id, id, start_at, end_at FROM duty_events WHERE driver_id = users.id AND start_at < @since AND end_at IS NULL
-			ORDER BY start_at DESC, id DESC LIMIT 1) previous WHERE users.id IN @drivers
-		ORDER BY start_at, id`,
+		SELECT events.driver_id, events.id, start_at, end_at
+		FROM users, LATERAL (`+logbook.BuildEventsSinceSQL("users.id")+`) events
+		WHERE users.id IN @drivers
+		ORDER BY start_at, events.id`,
 		map[string]any{"drivers": driverIDs, "since": since}).Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load duty events since %s: %w", since, err)

@@ -2,6 +2,7 @@ package logbook
 
 import (
 	"encoding/json"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -128,13 +129,18 @@ func (event DutyEvent) toItem() (datasync.Item, error) {
 	}, err
 }
 
-// eventsSinceSQL selects the events that affect the timeline from @since onward:
+// BuildEventsSinceSQL returns a query for the events that affect a timeline from @since onward:
 // later events, the status change in force at @since, and edits that reach past it.
-const eventsSinceSQL = `
-	SELECT * FROM duty_events WHERE driver_id = @driver AND start_at >= @since
-	UNION ALL (SELECT * FROM duty_events WHERE driver_id = @driver AND start_at < @since AND end_at IS NULL
-		ORDER BY start_at DESC, id DESC LIMIT 1)
-	UNION ALL SELECT * FROM duty_events WHERE driver_id = @driver AND start_at < @since AND end_at > @since`
+// driverIDExpression is trusted SQL: a named parameter, or the column of a lateral join.
+func BuildEventsSinceSQL(driverIDExpression string) string {
+	return fmt.Sprintf(`
+		SELECT * FROM duty_events WHERE driver_id = %[1]s AND start_at >= @since
+		UNION ALL (SELECT * FROM duty_events WHERE driver_id = %[1]s AND start_at < @since AND end_at IS NULL
+			ORDER BY start_at DESC, id DESC LIMIT 1)
+		UNION ALL SELECT * FROM duty_events WHERE driver_id = %[1]s AND start_at < @since AND end_at > @since`, driverIDExpression)
+}
+
+var eventsSinceSQL = BuildEventsSinceSQL("@driver")
 
 func selectEventsSince(db *gorm.DB, driverID uuid.UUID, since time.Time) *gorm.DB {
 	return db.Raw(eventsSinceSQL, map[string]any{"driver": driverID, "since": since})

@@ -2,7 +2,6 @@ package logbook
 
 import (
 	"encoding/json"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -57,20 +56,6 @@ func NewRecordHandler[Payload any](kind string, applyRecord func(batch *datasync
 		return true, applyRecord(batch, item, payload)
 	}
 	return datasync.Handler{Kind: kind, Roles: ownerRoles, Store: datasync.StoreEach(storeRecord)}
-}
-
-// LoadLatestPayload returns the payload of the driver's latest record of kind, or the zero value.
-func LoadLatestPayload[Payload any](db *gorm.DB, driverID uuid.UUID, kind string) (Payload, error) {
-	var payload Payload
-	var records []Record
-	err := db.Order("occurred_at DESC, id DESC").Limit(1).Find(&records, "driver_id = ? AND kind = ?", driverID, kind).Error
-	if err != nil {
-		return payload, fmt.Errorf("load latest %s of driver %s: %w", kind, driverID, err)
-	}
-	if len(records) == 0 {
-		return payload, nil
-	}
-	return payload, json.Unmarshal(records[0].Payload, &payload)
 }
 
 // selectRecordsSince selects the records from since onward, and the latest earlier one of each kind.

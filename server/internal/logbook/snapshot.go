@@ -37,7 +37,7 @@ type vehicleState struct {
 
 // snapshotSQL returns the history as fixed-width binary records in one value,
 // because a result row for each event costs more than the rest of a sync.
-const snapshotSQL = `SELECT
+var snapshotSQL = `SELECT
 	json_build_object(
 		'Version', (SELECT version FROM sync_states WHERE user_id = @driver),
 		'PriorHours', (SELECT payload FROM logbook_records WHERE driver_id = @driver AND kind = 'priorHours'

@@ -42,16 +42,9 @@ const driversQuery = `
 	WHERE users.fleet_id = @fleet AND users.role = 'driver' AND users.deactivated_at IS NULL
 	ORDER BY lower(users.display_name), users.id`
 
-// eventsQuery selects, for each driver, the events from @since onward, the status change in force
-// at @since, and the edits that reach past it.
-const eventsQuery = `
+var eventsQuery = `
 	SELECT events.driver_id, events.id, status, origin, start_at, end_at, occurred_at
-	FROM users, LATERAL (
-		SELECT * FROM duty_events WHERE driver_id = users.id AND start_at >= @since
-		UNION ALL (SELECT * FROM duty_events WHERE driver_id = users.id AND start_at < @since AND end_at IS NULL
-			ORDER BY start_at DESC, id DESC LIMIT 1)
-		UNION ALL SELECT * FROM duty_events WHERE driver_id = users.id AND start_at < @since AND end_at > @since
-	) events
+	FROM users, LATERAL (` + logbook.BuildEventsSinceSQL("users.id") + `) events
 	WHERE users.fleet_id = @fleet AND users.role = 'driver' AND users.deactivated_at IS NULL
 	ORDER BY start_at, events.id`
 
