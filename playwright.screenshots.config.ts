@@ -9,5 +9,6 @@ export default defineConfig({
     { name: 'light' },
     { name: 'dark', use: { colorScheme: 'dark' } },
     { name: 'spanish-small', use: { locale: 'es-US', viewport: { width: 360, height: 640 } } },
+    { name: 'large-text', metadata: { fontScale: 2 } },
   ],
 });

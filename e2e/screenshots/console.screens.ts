@@ -18,6 +18,13 @@ test('Today and a driver', async ({ page }) => {
   await captureScreen(page, 'audit-export');
 });
 
+test('inviting drivers', async ({ page }) => {
+  await openApp(page, await signInToDemo('Dana'));
+  await pressByKey(page, 'common.tabs.Console', 'tab');
+  await pressByKey(page, 'console.invite.open');
+  await captureScreen(page, 'invite');
+});
+
 test('a new fleet', async ({ page }) => {
   await openApp(page, await createManager());
   await captureScreen(page, 'today-setup');
