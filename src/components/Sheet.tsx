@@ -6,9 +6,10 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../hooks/useBackButton';
 import { ThemeContext, useTheme } from '../theme/ThemeContext';
 import { radii, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -44,13 +45,7 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: P
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   const renderBackdrop = (props: BottomSheetBackdropProps): ReactNode => (
     <Backdrop {...props} isPressable={!hasUnsavedChanges} />
@@ -81,7 +76,12 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: P
                 <Column style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
                   <View style={[styles.handle, { backgroundColor: theme.colors.border }]} />
                   <Row justify="space-between">
-                    <AppText variant="heading" role="heading" style={styles.title}>
+                    <AppText
+                      variant="heading"
+                      role="heading"
+                      maxFontSizeMultiplier={1.3}
+                      style={styles.title}
+                    >
                       {title}
                     </AppText>
                     <IconButton

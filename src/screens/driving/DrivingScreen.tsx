@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -10,6 +10,7 @@ import { Row } from '../../components/Layout';
 import { SosStatusBanner } from '../../components/sos/SosStatusBanner';
 import { SosWideButton } from '../../components/sos/SosWideButton';
 import { Touchable } from '../../components/Touchable';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
 import { HeldMessagesNote } from '../messages/components/HeldMessagesNote';
@@ -24,12 +25,9 @@ export function DrivingScreen({ onDismiss }: { onDismiss(): void }): ReactNode {
   const insets = useSafeAreaInsets();
   const { requestStatus, sheet } = useStatusChange();
   const [isChoosingStatus, setIsChoosingStatus] = useState(false);
-  useEffect(() => {
-    Keyboard.dismiss();
-    // Back would otherwise leave the hidden screen underneath, and lose its form.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  // Back would otherwise leave the hidden screen underneath, and lose its form.
+  useBackButton();
 
   const frame = {
     backgroundColor: colors.background,

@@ -1,12 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { TabHeader } from '../../components/Headers';
 import { Row } from '../../components/Layout';
 import { TintedIcon } from '../../components/TintedIcon';
 import { useAction } from '../../hooks/useAction';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useUserServices } from '../../hooks/useServices';
 import { callEmergencyNumber, EMERGENCY_NUMBER } from '../../services/sos/callEmergencyNumber';
 import { OFFICER_LOCK } from '../../store/officerLockSelectors';
@@ -20,11 +20,8 @@ export function LockedReportScreen(): ReactNode {
   const confirm = useConfirm();
   const { run } = useAction();
   const [isAskingForPin, setIsAskingForPin] = useState(false);
-  useEffect(() => {
-    // Android's Back would otherwise close the app, and show the officer the rest of the phone.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+  // Back would otherwise close the app, and show the officer the rest of the phone.
+  useBackButton();
 
   const handleEmergency = async (): Promise<void> => {
     const question = {
