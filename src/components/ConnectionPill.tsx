@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { joinDetails } from '../domain/text';
 import { useAppSelector } from '../store/hooks';
-import { selectQueuedRecords, selectRejectedRecords } from '../store/recordSelectors';
+import { selectQueuedCount, selectRejectedCount } from '../store/unsentSelectors';
 import { spacing } from '../theme/tokens';
 import { Chip } from './Chip';
 import { Touchable } from './Touchable';
 
-/** Appears while records cannot be sent or were rejected, and opens the sync screen. */
+/** Appears while records or files cannot be sent or were rejected, and opens the sync screen. */
 export function ConnectionPill(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useAppSelector(state => state.device.isOnline);
   const hasSyncFailed = useAppSelector(state => state.records.syncError !== undefined);
-  const queuedCount = useAppSelector(state => selectQueuedRecords(state).length);
-  const rejectedCount = useAppSelector(state => selectRejectedRecords(state).length);
+  const queuedCount = useAppSelector(selectQueuedCount);
+  const rejectedCount = useAppSelector(selectRejectedCount);
   const isDisconnected = !isOnline || hasSyncFailed;
   if (!isDisconnected && rejectedCount === 0) {
     return null;

@@ -1,5 +1,5 @@
 import type { RootState } from '.';
-import { selectQueuedFiles } from './fileSelectors';
+import { selectQueuedFiles, selectRejectedFiles } from './fileSelectors';
 import { selectQueuedRecords, selectRejectedRecords } from './recordSelectors';
 
 /** Counts the records and files that are waiting for a connection. */
@@ -7,7 +7,11 @@ export function selectQueuedCount(state: RootState): number {
   return selectQueuedRecords(state).length + selectQueuedFiles(state).length;
 }
 
-/** Counts what is queued, and the records that the server rejected. */
+/** Counts the records and files that the server rejected. */
+export function selectRejectedCount(state: RootState): number {
+  return selectRejectedRecords(state).length + selectRejectedFiles(state).length;
+}
+
 export function selectUnsentCount(state: RootState): number {
-  return selectQueuedCount(state) + selectRejectedRecords(state).length;
+  return selectQueuedCount(state) + selectRejectedCount(state);
 }
