@@ -18,7 +18,7 @@ export function VehicleChip(): ReactNode {
   const label = vehicle ? t('common.unit', { unitNo: vehicle.unitNo }) : t('hours.vehicle.none');
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < FULL_LABEL_WIDTH;
-  const compactIcon = isCompact ? 'bus-outline' : undefined;
+  const compactIcon = isCompact ? 'truck-outline' : undefined;
   return (
     <>
       <Touchable

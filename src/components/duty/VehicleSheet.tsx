@@ -50,20 +50,23 @@ function VehicleChoices({ onSelected, onClose }: Props): ReactNode {
       value: id,
       label: t('common.unit', { unitNo }),
       description: joinDetails(plate, outOfService && t('common.outOfService')),
-      icon: outOfService ? ('warning-outline' as const) : ('bus-outline' as const),
+      icon: outOfService ? ('warning-outline' as const) : ('truck-outline' as const),
       tone: outOfService ? ('danger' as const) : ('info' as const),
     }));
   return (
     <>
       {vehicles.length === 0 && (
         <EmptyState
-          icon="bus-outline"
+          icon="truck-outline"
           title={t('hours.vehicle.emptyTitle')}
           message={t('hours.vehicle.emptyMessage')}
         />
       )}
       {vehicles.length > VISIBLE_VEHICLE_COUNT && (
         <SearchField label={t('hours.vehicle.search')} value={search} onChange={setSearch} />
+      )}
+      {vehicles.length > 0 && choices.length === 0 && (
+        <EmptyState icon="search-outline" tone="neutral" title={t('common.noMatches')} />
       )}
       <ChoiceList choices={choices} selectedValue={selectedId} onSelect={selectVehicle} />
       {selectedId && (
