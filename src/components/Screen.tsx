@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useTheme } from '../theme/ThemeContext';
 import { spacing } from '../theme/tokens';
 import { ScreenChromeContext } from './ScreenChrome';
@@ -28,6 +29,8 @@ export function Screen({
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  // On a small phone, the notices and the keyboard would leave no room for the focused field.
+  const isKeyboardOpen = useIsKeyboardOpen();
   const { notices } = useContext(ScreenChromeContext);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
@@ -42,7 +45,7 @@ export function Screen({
       >
         <View style={[styles.top, { paddingTop: insets.top + spacing.md }]}>
           {header}
-          {isFocused && notices}
+          {isFocused && !isKeyboardOpen && notices}
         </View>
         {isScrollable ? (
           <ScrollView
