@@ -54,6 +54,7 @@ export function Button(props: Props): ReactNode {
         variant={size === 'compact' ? 'label' : 'strong'}
         color={palette.foreground}
         align="center"
+        maxFontSizeMultiplier={1.3}
       >
         {label}
       </AppText>

@@ -14,7 +14,7 @@ export function Chip({ label, tone = 'neutral', icon, trailingIcon }: Props): Re
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: tones[tone].background }]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <AppText variant="small" tone={tone} numberOfLines={1}>
+      <AppText variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={13} tone={tone} />}

@@ -16,7 +16,7 @@ export function Greeting(): ReactNode {
   const [firstName] = useAccount().user.displayName.split(' ');
   const partOfDay = getPartOfDay(new Date(useNow(60) * 1000).getHours());
   return (
-    <AppText variant="heading" role="heading" numberOfLines={1}>
+    <AppText variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
       {t(`common.greetings.${partOfDay}`, { firstName })}
     </AppText>
   );

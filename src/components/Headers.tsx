@@ -15,11 +15,11 @@ export function TabHeader({ title, subtitle, action }: Props): ReactNode {
   return (
     <Row style={styles.header}>
       <Column gap="none" fill>
-        <AppText variant="title" role="heading" numberOfLines={1}>
+        <AppText variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </AppText>
         ) : null}
@@ -42,11 +42,23 @@ export function StackHeader({ title, subtitle, action }: Props): ReactNode {
         onPress={() => navigation.goBack()}
       />
       <Column gap="none" fill>
-        <AppText variant="heading" role="heading" align="center" numberOfLines={2}>
+        <AppText
+          variant="heading"
+          role="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="muted" align="center" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="muted"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
             {subtitle}
           </AppText>
         ) : null}

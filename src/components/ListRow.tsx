@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useTheme } from '../theme/ThemeContext';
-import type { Tone } from '../theme/tokens';
+import { spacing, type Tone } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -27,18 +28,20 @@ export function ListRow(props: Props): ReactNode {
     <Row padding="md">
       {icon ? <TintedIcon icon={icon} tone={tone} size="small" /> : leading}
       <Column gap="none" fill>
-        <AppText variant="strong">{title}</AppText>
+        <Row wrap gap="none" justify="space-between" style={styles.titleLine}>
+          <AppText variant="strong">{title}</AppText>
+          {value ? (
+            <AppText variant="caption" color="muted">
+              {value}
+            </AppText>
+          ) : null}
+        </Row>
         {subtitle ? (
           <AppText variant="caption" color="muted">
             {subtitle}
           </AppText>
         ) : null}
       </Column>
-      {value ? (
-        <AppText variant="caption" color="muted" numberOfLines={1}>
-          {value}
-        </AppText>
-      ) : null}
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="muted" />)}
     </Row>
   );
@@ -73,3 +76,5 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNo
   );
   return <ListRow {...props} trailing={control} />;
 }
+
+const styles = StyleSheet.create({ titleLine: { columnGap: spacing.md } });

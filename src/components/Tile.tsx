@@ -21,7 +21,7 @@ export function Tile({ label, icon, tone, badgeCount = 0, onPress }: Props): Rea
       style={styles.tile}
     >
       <TintedIcon icon={icon} tone={tone} badgeCount={badgeCount} />
-      <AppText variant="label" align="center">
+      <AppText variant="label" align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
     </Touchable>

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Violation } from '../../domain/hos/types';
 import { getSigning } from '../../domain/logbook/certification';
 import type { LogRecords } from '../../domain/logbook/logRecords';
@@ -45,8 +45,17 @@ export function DayStrip({
   const { colors } = useTheme();
   const { timezone } = useAccount().fleet;
   const format = useFormat();
+  const stripRef = useRef<ScrollView>(null);
   return (
-    <Row gap="none" role="tablist">
+    <ScrollView
+      ref={stripRef}
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => stripRef.current?.scrollToEnd({ animated: false })}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
       {dates.map(date => {
         const isSelected = date === selectedDate;
         const { state } = getSigning(records, date, timezone);
@@ -90,14 +99,17 @@ export function DayStrip({
           </Touchable>
         );
       })}
-    </Row>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  strip: { marginHorizontal: -spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: 3 },
   day: {
     flex: 1,
-    minWidth: 0,
+    // Eight days fit a 390-point screen at this width. A narrower one scrolls.
+    minWidth: 44,
     alignItems: 'center',
     paddingVertical: spacing.xs,
     borderRadius: radii.input,

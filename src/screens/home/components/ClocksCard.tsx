@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { HeroCard } from '../../../components/HeroCard';
@@ -23,7 +24,7 @@ export function ClocksCard(): ReactNode {
   return (
     <HeroCard>
       <Row justify="space-between" gap="xs" wrap>
-        <Column gap="none">
+        <Column gap="none" style={styles.deadline}>
           <AppText variant="caption" color="onHeroMuted">
             {t(recoveryTime ? exhaustedCaption : availableCaption)}
           </AppText>
@@ -57,3 +58,5 @@ export function ClocksCard(): ReactNode {
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({ deadline: { flexShrink: 1 } });

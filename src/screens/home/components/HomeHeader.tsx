@@ -44,7 +44,7 @@ export function HomeHeader(): ReactNode {
       <Avatar name={user.displayName} />
       <Column gap="none" fill>
         <Greeting />
-        <Row gap="sm" style={styles.chips}>
+        <Row wrap gap="none" style={styles.chips}>
           <StatusChip onPress={() => setIsChoosingStatus(true)} />
           <VehicleChip />
         </Row>
@@ -58,4 +58,6 @@ export function HomeHeader(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ chips: { marginTop: -spacing.sm, marginBottom: -spacing.md } });
+const styles = StyleSheet.create({
+  chips: { columnGap: spacing.sm, marginTop: -spacing.sm, marginBottom: -spacing.md },
+});
