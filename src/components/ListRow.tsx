@@ -4,6 +4,7 @@ import { Switch } from 'react-native-paper';
 import { useTheme } from '../theme/ThemeContext';
 import { spacing, type Tone } from '../theme/tokens';
 import { AppText } from './AppText';
+import { Chip } from './Chip';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { TintedIcon } from './TintedIcon';
@@ -14,6 +15,8 @@ type Props = {
   subtitle?: string;
   /** The current value of a setting. */
   value?: string;
+  /** A state, shown beside the title and read with it. */
+  chip?: { label: string; tone?: Tone };
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
@@ -23,7 +26,17 @@ type Props = {
 };
 
 export function ListRow(props: Props): ReactNode {
-  const { title, subtitle, value, icon, tone = 'neutral', leading, trailing, onPress } = props;
+  const {
+    title,
+    subtitle,
+    value,
+    chip,
+    icon,
+    tone = 'neutral',
+    leading,
+    trailing,
+    onPress,
+  } = props;
   const content = (
     <Row padding="md">
       {icon ? <TintedIcon icon={icon} tone={tone} size="small" /> : leading}
@@ -35,6 +48,7 @@ export function ListRow(props: Props): ReactNode {
               {value}
             </AppText>
           ) : null}
+          {chip && <Chip {...chip} />}
         </Row>
         {subtitle ? (
           <AppText variant="caption" color="muted">
@@ -50,7 +64,7 @@ export function ListRow(props: Props): ReactNode {
   }
   return (
     <Touchable
-      accessibilityLabel={[title, subtitle, value].filter(Boolean).join(', ')}
+      accessibilityLabel={[title, subtitle, value, chip?.label].filter(Boolean).join(', ')}
       onPress={() => onPress()}
     >
       {content}
