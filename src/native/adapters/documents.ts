@@ -33,7 +33,7 @@ async function pickLocalCopy(kinds: FileKind[]): Promise<PickedFile> {
   };
 }
 
-export const pickFile: MediaServices['pickFile'] = async kinds => {
+export const pickDocument: MediaServices['pickFile'] = async kinds => {
   try {
     return await pickLocalCopy(kinds);
   } catch (error) {

@@ -3,6 +3,8 @@ import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
 import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
+import { launchImageLibrary } from 'react-native-image-picker';
 import { useCameraDevice } from 'react-native-vision-camera';
 import { createMediaServices } from './media';
 
@@ -27,10 +29,11 @@ jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }))
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
-  types: { pdf: 'com.adobe.pdf' },
+  types: { pdf: 'com.adobe.pdf', images: 'image/*' },
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: error => 'code' in error,
 }));
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('react-native-signature-canvas', () => mockNativeComponent());
 jest.mock('react-native-video', () => mockNativeComponent());
 jest.mock('react-native-vision-camera', () => ({
@@ -64,6 +67,56 @@ it('returns no file when the picker is cancelled', async () => {
   pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
   expect(await media.pickFile(['pdf'])).toBeUndefined();
+});
+
+describe('a photo or a video', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('comes from the photo library on iOS', async () => {
+    launchImageLibrary.mockResolvedValue({
+      assets: [{ uri: 'file:///1.jpg', fileName: '1.jpg', type: 'image/jpg', fileSize: 9 }],
+    });
+
+    expect(await media.pickFile(['image'])).toEqual({
+      uri: 'file:///1.jpg',
+      name: '1.jpg',
+      mimeType: 'image/jpg',
+      sizeBytes: 9,
+    });
+  });
+
+  it.each([
+    [['image'], 'photo'],
+    [['video'], 'video'],
+    [['image', 'video'], 'mixed'],
+  ])('of the kinds %j opens the library for %s', async (kinds, mediaType) => {
+    launchImageLibrary.mockResolvedValue({ didCancel: true });
+
+    await media.pickFile(kinds);
+
+    expect(launchImageLibrary).toHaveBeenLastCalledWith(expect.objectContaining({ mediaType }));
+  });
+
+  it('is undefined when the library is cancelled', async () => {
+    launchImageLibrary.mockResolvedValue({ didCancel: true });
+
+    expect(await media.pickFile(['image'])).toBeUndefined();
+  });
+
+  it('rejects when the library fails', async () => {
+    launchImageLibrary.mockResolvedValue({ errorCode: 'others', errorMessage: 'disk full' });
+
+    await expect(media.pickFile(['image'])).rejects.toThrow('disk full');
+  });
+
+  it('comes from the document picker on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+    await media.pickFile(['image']);
+
+    expect(pick).toHaveBeenLastCalledWith({ type: ['image/*'] });
+  });
 });
 
 it('opens the viewer under the title of the document', async () => {
