@@ -8,6 +8,7 @@ export type PhoneAction = { type: 'share' | 'link' | 'haptic'; detail: string; u
 export type SimulatorState = {
   isOnline: boolean;
   isForeground: boolean;
+  isDisplayKeptOn: boolean;
   permissions: Record<PermissionName, PermissionStatus>;
   gps: { hasSignal: boolean; speedKmh: number; lat: number; lon: number; accuracyMeters: number };
   ongoingNotification?: OngoingNotification;
@@ -20,6 +21,7 @@ export type SimulatorState = {
 const INITIAL_STATE: SimulatorState = {
   isOnline: true,
   isForeground: true,
+  isDisplayKeptOn: false,
   permissions: {
     location: 'granted',
     notifications: 'granted',

@@ -85,6 +85,10 @@ export function createFakeDevice({
       openUrl: async url => simulator.recordAction({ type: 'link', detail: url }),
     },
     playHaptic: pattern => simulator.recordAction({ type: 'haptic', detail: pattern }),
+    keepDisplayOn() {
+      simulator.update({ isDisplayKeptOn: true });
+      return () => simulator.update({ isDisplayKeptOn: false });
+    },
     DateTimePicker,
   };
 }

@@ -11,6 +11,7 @@ import { ManagerNavigator } from './ManagerNavigator';
 import { AUTH_ROUTES, DEACTIVATED_ROUTES, RESTORE_ROUTES } from './routes/accountRoutes';
 import { EXPIRED_SESSION_ROUTES, OFFICER_LOCK_ROUTES } from './routes/logbookRoutes';
 import { RouteStack } from './RouteStack';
+import { useDisplayKeptOn } from './useDisplayKeptOn';
 
 /** Sheets render in the inner portal host, where their content can ask for a confirmation. */
 function SheetHost({ children }: PropsWithChildren): ReactNode {
@@ -28,6 +29,7 @@ function SignedInNavigator(): ReactNode {
   const role = useAppSelector(state => state.session.account?.user.role);
   const isRestoring = useAppSelector(state => state.records.loadStatus === 'restoring');
   const isOfficerLocked = useAppSelector(selectIsOfficerLocked);
+  useDisplayKeptOn();
   if (isOfficerLocked) {
     return <RouteStack key="locked" routes={OFFICER_LOCK_ROUTES} />;
   }

@@ -4,6 +4,7 @@ import type { NativeServices } from '../NativeServices';
 import { createConnectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
 import { device } from './device';
+import { keepDisplayOn } from './display';
 import { playHaptic } from './haptics';
 import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
@@ -29,6 +30,7 @@ export function createNativeServices(config: AppConfig): NativeServices {
     sharing,
     links,
     playHaptic,
+    keepDisplayOn,
     DateTimePicker,
     notifications: createNotifications(),
     ...createLocationServices(),

@@ -87,5 +87,7 @@ export type DeviceServices = {
   sharing: Sharing;
   links: Links;
   playHaptic(pattern: HapticPattern): void;
+  /** Stops the display from sleeping while the app is in front, until the result is called. */
+  keepDisplayOn(): Unsubscribe;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };
