@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/samber/lo"
+
 	"dutyline/server/internal/notification"
 	"dutyline/server/internal/realtime"
 	"dutyline/server/internal/vehicle"
@@ -25,7 +27,8 @@ func (service Service) publishReport(ctx context.Context, dvir Dvir, defects []D
 			Es: fmt.Sprintf("La unidad %s está fuera de servicio", inspectedVehicle.UnitNo),
 		}
 	}
-	body := dvir.DriverName + ": " + defects[0].Note
+	worstDefect := lo.FindOrElse(defects, defects[0], func(defect Defect) bool { return defect.Unsafe })
+	body := dvir.DriverName + ": " + worstDefect.Note
 	if len(defects) > 1 {
 		body += fmt.Sprintf(" (+%d)", len(defects)-1)
 	}
