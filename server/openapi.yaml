@@ -2887,6 +2887,13 @@ components:
           maxItems: 1000
           items:
             $ref: "#/components/schemas/Id"
+        openDefectIds:
+          type: array
+          description: The acknowledged defects that the phone showed as open. A later pre-trip inspection
+            shows their resolutions, even those that precede this report.
+          maxItems: 1000
+          items:
+            $ref: "#/components/schemas/Id"
     Dvir:
       type: object
       description: A stored report. Every item without a defect has passed.

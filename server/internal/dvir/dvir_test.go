@@ -172,6 +172,31 @@ func TestResolutionIsShownUntilAPreTripAcknowledgesIt(t *testing.T) {
 	assert.Contains(t, condition.OwnResolutions, defectID.String())
 }
 
+func TestResolutionThatThePhoneShowedAsOpenIsShownAgain(t *testing.T) {
+	fleet := createFixture(t)
+	defectID := fleet.driver.ReportDefect(fleet.vehicleID, false)
+	fleet.resolveDefect(defectID, contract.DefectOutcomeRepaired).RequireSuccess()
+	fleet.manager.Server.AdvanceClock(time.Minute)
+	report := apiclient.BuildDvirReport(fleet.vehicleID, nil)
+	report.AcknowledgedDefectIds, report.OpenDefectIds = []uuid.UUID{defectID}, &[]uuid.UUID{defectID}
+
+	fleet.driver.RequireSync(fleet.driver.BuildItem("dvir", report))
+
+	assert.Len(t, getCondition(fleet.driver).Defects, 1)
+}
+
+func TestOutOfServiceNotificationQuotesTheUnsafeDefect(t *testing.T) {
+	fleet := createFixture(t)
+
+	fleet.driver.SubmitDvir(fleet.vehicleID, map[contract.DvirItemCode]contract.DefectReport{
+		contract.DvirItemCodeLights:   apiclient.BuildDefectReport("Marker light is out", false),
+		contract.DvirItemCodeSteering: apiclient.BuildDefectReport("Loose steering box", true),
+	})
+
+	notifications := testutil.Decode[contract.InboxPage](fleet.manager.Call(http.MethodGet, "/notifications", nil)).Items
+	assert.Equal(t, fleet.driver.User.DisplayName+": Loose steering box (+1)", notifications[0].Body)
+}
+
 func TestLateReportDoesNotReplaceTheLatestOdometerReading(t *testing.T) {
 	fleet := createFixture(t)
 	latestReport, lateReport := apiclient.BuildDvirReport(fleet.vehicleID, nil), apiclient.BuildDvirReport(fleet.vehicleID, nil)

@@ -41,7 +41,7 @@ func (service Service) storeReport(batch *datasync.Batch, item datasync.Item, re
 	if err := insertReport(tx, dvir, defects); err != nil {
 		return err
 	}
-	if err := markDefectsReviewed(tx, dvir); err != nil {
+	if err := markDefectsReviewed(tx, dvir, lo.FromPtr(report.OpenDefectIds)); err != nil {
 		return err
 	}
 	inspectedVehicle, err := vehicle.UpdateServiceState(tx, dvir.VehicleID)
@@ -99,13 +99,14 @@ func insertReport(tx *gorm.DB, dvir Dvir, defects []Defect) error {
 }
 
 // markDefectsReviewed hides acknowledged resolutions from later pre-trip inspections.
-// A defect that was still open when the report was signed is shown again.
-func markDefectsReviewed(tx *gorm.DB, dvir Dvir) error {
-	if dvir.Type != contract.DvirTypePre || len(dvir.AcknowledgedDefectIDs) == 0 {
+// A defect that was open at signing, or that a phone with stale data listed in openDefectIDs, is shown again.
+func markDefectsReviewed(tx *gorm.DB, dvir Dvir, openDefectIDs []uuid.UUID) error {
+	reviewedIDs := lo.Without(dvir.AcknowledgedDefectIDs, openDefectIDs...)
+	if dvir.Type != contract.DvirTypePre || len(reviewedIDs) == 0 {
 		return nil
 	}
 	err := tx.Model(&Defect{}).
-		Where("id IN ? AND vehicle_id = ? AND resolved_at <= ? AND reviewed_at IS NULL", dvir.AcknowledgedDefectIDs, dvir.VehicleID, dvir.SignedAt).
+		Where("id IN ? AND vehicle_id = ? AND resolved_at <= ? AND reviewed_at IS NULL", reviewedIDs, dvir.VehicleID, dvir.SignedAt).
 		Update("reviewed_at", dvir.SignedAt).Error
 	if err != nil {
 		return fmt.Errorf("mark defects reviewed by dvir %s: %w", dvir.ID, err)

@@ -1393,6 +1393,8 @@ export type DvirReport = {
   signatureFileId: Id;
   /** The earlier defects that the driver reviewed before a pre-trip inspection */
   acknowledgedDefectIds: Id[];
+  /** The acknowledged defects that the phone showed as open. A later pre-trip inspection shows their resolutions, even those that precede this report. */
+  openDefectIds?: Id[];
 };
 export type DvirSyncItem = {
   id: Id;

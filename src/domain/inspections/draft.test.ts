@@ -1,4 +1,10 @@
-import { buildDvirReport, DVIR_ITEM_CODES, editDraft, listDvirSteps } from './draft';
+import {
+  acknowledgeDefects,
+  buildDvirReport,
+  DVIR_ITEM_CODES,
+  editDraft,
+  listDvirSteps,
+} from './draft';
 
 const ODOMETER = { odometerKm: 1000 };
 
@@ -34,4 +40,22 @@ test('an edit removes the signature', () => {
 test('only a pre-trip inspection reviews earlier defects', () => {
   expect(listDvirSteps('pre', true)).toContain('review');
   expect(listDvirSteps('post', true)).not.toContain('review');
+});
+
+test('a report names the acknowledged defects that were shown as open', () => {
+  const draft = acknowledgeDefects(buildDraft(), [{ id: 'open' }, { id: 'fixed', resolution: {} }]);
+
+  expect(buildDvirReport(draft, ODOMETER)).toMatchObject({
+    acknowledgedDefectIds: ['open', 'fixed'],
+    openDefectIds: ['open'],
+  });
+});
+
+test('a second review replaces what the first one showed', () => {
+  const draft = acknowledgeDefects(buildDraft(), [{ id: 'defect' }]);
+
+  expect(acknowledgeDefects(draft, [{ id: 'defect', resolution: {} }])).toMatchObject({
+    acknowledgedDefectIds: ['defect'],
+    openDefectIds: [],
+  });
 });

@@ -1,4 +1,10 @@
-import type { DvirItem, DvirItemCode, DvirReport, DvirType } from '../../api/generated/endpoints';
+import type {
+  Defect,
+  DvirItem,
+  DvirItemCode,
+  DvirReport,
+  DvirType,
+} from '../../api/generated/endpoints';
 import type { UnixSeconds } from '../time';
 import type { OdometerEntry } from './odometer';
 
@@ -28,6 +34,8 @@ export type DvirDraft = {
   type: DvirType;
   vehicleId?: string;
   acknowledgedDefectIds: string[];
+  /** The acknowledged defects that were shown without a resolution. */
+  openDefectIds?: string[];
   /** The note of a defect is blank until the driver types it. */
   items: Partial<Record<DvirItemCode, DvirItem>>;
   odometerText: string;
@@ -53,6 +61,11 @@ export function countItems(draft: DvirDraft, result: ItemResult): number {
   return DVIR_ITEM_CODES.filter(code => getItemResult(draft.items[code]) === result).length;
 }
 
+/** Lists the items that have a result, in display order. */
+export function listCheckedItems(draft: DvirDraft): DvirItem[] {
+  return DVIR_ITEM_CODES.flatMap(code => draft.items[code] ?? []);
+}
+
 export function listDvirSteps(type: DvirType, hasEarlierDefects: boolean): DvirStep[] {
   return type === 'pre' && hasEarlierDefects
     ? ['vehicle', 'review', 'checklist', 'odometer', 'signature']
@@ -62,6 +75,20 @@ export function listDvirSteps(type: DvirType, hasEarlierDefects: boolean): DvirS
 /** Applies `changes`. A signature certifies the content, so a change of content removes it. */
 export function editDraft(draft: DvirDraft, changes: Partial<DvirDraft>): DvirDraft {
   return { ...draft, signatureFileId: undefined, ...changes };
+}
+
+/** Records that the driver has read `defects` as they are now (49 CFR 396.13). */
+export function acknowledgeDefects(draft: DvirDraft, defects: Defect[]): DvirDraft {
+  const defectIds = defects.map(({ id }) => id);
+  const omitDefectIds = (ids: string[] = []): string[] => ids.filter(id => !defectIds.includes(id));
+  return {
+    ...draft,
+    acknowledgedDefectIds: [...omitDefectIds(draft.acknowledgedDefectIds), ...defectIds],
+    openDefectIds: [
+      ...omitDefectIds(draft.openDefectIds),
+      ...defects.filter(({ resolution }) => !resolution).map(({ id }) => id),
+    ],
+  };
 }
 
 /** Returns the report of `draft`, or undefined while any part of it is missing. */
@@ -77,7 +104,8 @@ export function buildDvirReport(draft: DvirDraft, odometer: OdometerEntry): Dvir
     type,
     signatureFileId,
     odometerKm: odometer.odometerKm,
-    items: DVIR_ITEM_CODES.flatMap(code => draft.items[code] ?? []),
+    items: listCheckedItems(draft),
     acknowledgedDefectIds: type === 'pre' ? draft.acknowledgedDefectIds : [],
+    openDefectIds: type === 'pre' ? draft.openDefectIds : undefined,
   };
 }

@@ -34,6 +34,12 @@ test('a defect that was acknowledged while open is shown again with its resoluti
   expect(listEarlierDefects('vehicle', [RESOLVED_DEFECT], reports)).toEqual([RESOLVED_DEFECT]);
 });
 
+test('a resolution that the phone had not downloaded at signing is shown', () => {
+  const reports = [buildReport({ acknowledgedDefectIds: ['defect'], openDefectIds: ['defect'] })];
+
+  expect(listEarlierDefects('vehicle', [RESOLVED_DEFECT], reports)).toEqual([RESOLVED_DEFECT]);
+});
+
 test('the history has each report once, newest first', () => {
   const synced = buildReport({ id: 'synced' });
   const unsent = buildReport({ id: 'unsent', signedAt: '2026-06-02T13:00:00Z' });

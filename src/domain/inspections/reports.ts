@@ -1,8 +1,15 @@
-import type { Defect, Dvir, FleetCondition, OdometerReading } from '../../api/generated/endpoints';
+import type {
+  Defect,
+  Dvir,
+  DvirReport,
+  FleetCondition,
+  OdometerReading,
+} from '../../api/generated/endpoints';
 import type { ItemOfKind, LocalRecord } from '../records';
 
-/** A report from the server or from this phone. `syncState` is absent for the former. */
-export type Inspection = Dvir & { syncState?: LocalRecord['state'] };
+/** A report from the server or from this phone. Only the latter has the added fields. */
+export type Inspection = Dvir &
+  Pick<DvirReport, 'openDefectIds'> & { syncState?: LocalRecord['state'] };
 
 type ConversionContext = {
   driverName: string;
@@ -75,6 +82,7 @@ export function listEarlierDefects(
     localReports.some(
       report =>
         report.acknowledgedDefectIds.includes(id) &&
+        !report.openDefectIds?.includes(id) &&
         Date.parse(report.signedAt) >= Date.parse(resolution.resolvedAt),
     );
   return appendMissing(serverDefects, openLocalDefects).filter(

@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { acknowledgeDefects } from '../../../domain/inspections/draft';
 import { DefectCard } from '../components/DefectCard';
 import type { InspectionFlow } from '../useInspectionFlow';
 import { StepScreen } from './StepScreen';
 
 export function ReviewStep({ flow }: { flow: InspectionFlow }): ReactNode {
   const { t } = useTranslation();
-  const acknowledgeDefects = (): void =>
-    flow.goForward({ acknowledgedDefectIds: flow.earlierDefects.map(({ id }) => id) });
   return (
     <StepScreen
       flow={flow}
       actionLabel={t('inspections.review.acknowledge')}
-      onAction={acknowledgeDefects}
+      onAction={() => flow.goForward(acknowledgeDefects(flow.draft, flow.earlierDefects))}
     >
       <Column gap="xs">
         <SectionTitle>{t('inspections.review.title')}</SectionTitle>
