@@ -23,11 +23,11 @@ import { useAppSelector } from '../../store/hooks';
 import { selectLocalInspections } from '../../store/inspectionSelectors';
 import { DefectActions } from '../manager/defects/DefectActions';
 import { DefectCard } from './components/DefectCard';
+import { OdometerRow } from './components/OdometerRow';
 import { OutOfServiceBanner } from './components/OutOfServiceBanner';
 
 function InspectionContent({ inspection }: { inspection: Inspection }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const isManager = useAccount().user.role === 'manager';
   const { defects, acknowledgedDefectIds, syncState = 'synced' } = inspection;
   const passedCodes = DVIR_ITEM_CODES.filter(code => !defects.some(defect => defect.code === code));
@@ -48,12 +48,7 @@ function InspectionContent({ inspection }: { inspection: Inspection }): ReactNod
           title={inspection.driverName}
           subtitle={t('inspections.detail.driver')}
         />
-        <ListRow
-          icon="speedometer-outline"
-          tone="info"
-          title={format.distance(inspection.odometerKm)}
-          subtitle={t('inspections.odometer.name')}
-        />
+        <OdometerRow odometerKm={inspection.odometerKm} />
       </RowGroup>
       {defects.length > 0 && <SectionTitle>{t('inspections.detail.defects')}</SectionTitle>}
       {defects.map(defect => (

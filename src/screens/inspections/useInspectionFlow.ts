@@ -29,7 +29,7 @@ export type InspectionFlow = {
   lastReading?: OdometerReading;
   odometer: OdometerEntry;
   /** Changes the draft and stores it. */
-  edit(changes: Partial<DvirDraft>): void;
+  updateDraft(changes: Partial<DvirDraft>): void;
   /** Stores `changes` and opens the next step. */
   goForward(changes?: Partial<DvirDraft>): void;
   goBack(): void;
@@ -59,7 +59,7 @@ export function useInspectionFlow(initialType: DvirType): InspectionFlow {
     earlierDefects,
     lastReading: findLastReading(vehicleId, [...odometerReadings, ...localInspections]),
     odometer: parseOdometer(draft.odometerText, locale, distanceUnit),
-    edit: changes => saveDraft(editDraft(draft, changes)),
+    updateDraft: changes => saveDraft(editDraft(draft, changes)),
     goForward: changes => saveDraft({ ...draft, ...changes, step: getAdjacentStep(1) }),
     goBack: () => saveDraft({ ...draft, step: getAdjacentStep(-1) }),
   };

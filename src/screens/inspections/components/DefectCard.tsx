@@ -39,20 +39,22 @@ export function DefectCard({ defect, showsVehicle, children }: Props): ReactNode
       <Row>
         <TintedIcon icon={DVIR_ITEM_ICONS[defect.code]} tone={tone} size="small" />
         <Column gap="none" fill>
-          <AppText variant="strong">
-            {joinDetails(
-              showsVehicle && t('common.unit', { unitNo: defect.unitNo }),
-              t(`inspections.items.${defect.code}`),
-            )}
-          </AppText>
+          <Row gap="xs" justify="space-between" wrap>
+            <AppText variant="strong">
+              {joinDetails(
+                showsVehicle && t('common.unit', { unitNo: defect.unitNo }),
+                t(`inspections.items.${defect.code}`),
+              )}
+            </AppText>
+            <Chip
+              tone={tone}
+              label={t(defect.unsafe ? 'inspections.results.unsafe' : 'inspections.results.defect')}
+            />
+          </Row>
           <AppText variant="caption" color="muted">
             {joinDetails(defect.reporterName, format.dateTime(defect.reportedAt))}
           </AppText>
         </Column>
-        <Chip
-          tone={tone}
-          label={t(defect.unsafe ? 'inspections.results.unsafe' : 'inspections.results.defect')}
-        />
       </Row>
       <AppText>{defect.note}</AppText>
       {defect.photoFileIds.length > 0 && (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chip';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { isBlockingDefect, type Inspection } from '../../../domain/inspections/reports';
@@ -52,7 +51,7 @@ export function InspectionRow({ inspection, subject = 'vehicle' }: Props): React
         format.dateTime(inspection.signedAt),
         syncState !== 'synced' && t(`inspections.summary.${syncState}`),
       )}
-      trailing={<Chip label={label} tone={tone} />}
+      chip={{ label, tone }}
       onPress={() => navigation.navigate('InspectionDetail', { dvirId: inspection.id })}
     />
   );

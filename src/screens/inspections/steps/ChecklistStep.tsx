@@ -24,7 +24,7 @@ export function ChecklistStep({ flow }: { flow: InspectionFlow }): ReactNode {
   const checkedCount = itemCount - uncheckedCount;
 
   const saveItem = (item: DvirItem): void =>
-    flow.edit({ items: { ...draft.items, [item.code]: item } });
+    flow.updateDraft({ items: { ...draft.items, [item.code]: item } });
   const handleTilePress = (code: DvirItemCode): void => {
     if (draft.items[code]) {
       setDefectCode(code);

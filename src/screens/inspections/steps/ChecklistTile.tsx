@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { DvirItemCode } from '../../../api/generated/endpoints';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
@@ -19,11 +19,17 @@ const RESULT_TONES: Record<ItemResult, Tone> = {
   unsafe: 'danger',
 };
 
+const MAX_FONT_SCALE = 1.2;
+
+/** The narrowest screen, in points at the default font size, on which two tiles fit a row. */
+const TWO_COLUMN_WIDTH = 340;
+
 type Props = { code: DvirItemCode; result: ItemResult; onPress(): void };
 
 export function ChecklistTile({ code, result, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const tone = RESULT_TONES[result];
   const name = t(`inspections.items.${code}`);
   const resultLabel = t(`inspections.results.${result}`);
@@ -33,6 +39,7 @@ export function ChecklistTile({ code, result, onPress }: Props): ReactNode {
       onPress={onPress}
       style={[
         styles.tile,
+        width / fontScale < TWO_COLUMN_WIDTH && styles.fullWidth,
         {
           backgroundColor: colors.card,
           borderColor: tone === 'danger' ? colors.danger : colors.card,
@@ -41,8 +48,14 @@ export function ChecklistTile({ code, result, onPress }: Props): ReactNode {
     >
       <TintedIcon icon={DVIR_ITEM_ICONS[code]} tone={tone} size="small" />
       <Column gap="none" fill>
-        <AppText variant="strong">{name}</AppText>
-        <AppText variant={result === 'unchecked' ? 'caption' : 'label'} tone={tone}>
+        <AppText variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {name}
+        </AppText>
+        <AppText
+          variant={result === 'unchecked' ? 'caption' : 'label'}
+          tone={tone}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {resultLabel}
         </AppText>
       </Column>
@@ -63,4 +76,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.card,
   },
+  fullWidth: { flexBasis: '100%' },
 });

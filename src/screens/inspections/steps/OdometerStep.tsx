@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
-import { RowGroup } from '../../../components/Card';
 import { Field } from '../../../components/form/Field';
 import { TextBox } from '../../../components/form/TextBox';
-import { ListRow } from '../../../components/ListRow';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { getMaxOdometer } from '../../../domain/inspections/odometer';
-import { joinDetails } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../store/hooks';
+import { LastReadingCard } from '../components/LastReadingCard';
 import type { InspectionFlow } from '../useInspectionFlow';
 import { StepScreen } from './StepScreen';
 
@@ -17,20 +15,28 @@ export function OdometerStep({ flow }: { flow: InspectionFlow }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const unit = useAppSelector(state => state.preferences.distanceUnit);
-  const [isErrorVisible, setIsErrorVisible] = useState(false);
+  // Errors and the warning wait for Next, since each reading starts out too low as it is typed.
+  const [submittedText, setSubmittedText] = useState<string>();
   const { draft, odometer, lastReading } = flow;
+  const isSubmitted = submittedText === draft.odometerText;
   const label = t('inspections.odometer.label', { unit });
   const maximum = `${format.number(getMaxOdometer(unit))} ${unit}`;
   const errorText =
-    isErrorVisible && 'error' in odometer
+    isSubmitted && 'error' in odometer
       ? t(`inspections.odometer.errors.${odometer.error}`, { maximum })
       : undefined;
   const odometerKm = 'error' in odometer ? undefined : odometer.odometerKm;
   const isLower = odometerKm !== undefined && odometerKm < (lastReading?.odometerKm ?? 0);
+  const isWarningVisible = isSubmitted && isLower;
+  const canContinue = odometerKm !== undefined && (!isLower || isSubmitted);
   const handleNext = (): void =>
-    odometerKm === undefined ? setIsErrorVisible(true) : flow.goForward();
+    canContinue ? flow.goForward() : setSubmittedText(draft.odometerText);
   return (
-    <StepScreen flow={flow} onAction={handleNext}>
+    <StepScreen
+      flow={flow}
+      actionLabel={isWarningVisible ? t('inspections.odometer.confirm') : undefined}
+      onAction={handleNext}
+    >
       <SectionTitle>{t('inspections.odometer.title')}</SectionTitle>
       <Field
         label={label}
@@ -44,25 +50,15 @@ export function OdometerStep({ flow }: { flow: InspectionFlow }): ReactNode {
           value={draft.odometerText}
           maxLength={20}
           isInvalid={errorText !== undefined}
-          onChangeText={odometerText => flow.edit({ odometerText })}
+          onChangeText={odometerText => flow.updateDraft({ odometerText })}
           onSubmitEditing={handleNext}
         />
       </Field>
       {lastReading && (
-        <RowGroup>
-          <ListRow
-            icon="time-outline"
-            tone={isLower ? 'warning' : 'neutral'}
-            title={format.distance(lastReading.odometerKm)}
-            subtitle={joinDetails(
-              t('inspections.odometer.lastReading'),
-              format.dateTime(lastReading.signedAt),
-            )}
-          />
-        </RowGroup>
+        <LastReadingCard reading={lastReading} tone={isWarningVisible ? 'warning' : 'neutral'} />
       )}
-      {isLower && (
-        <AppText variant="caption" tone="warning">
+      {isWarningVisible && (
+        <AppText variant="caption" tone="warning" role="alert">
           {t('inspections.odometer.lower')}
         </AppText>
       )}

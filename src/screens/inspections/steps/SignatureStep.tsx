@@ -7,12 +7,17 @@ import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { SignatureField } from '../../../components/media/SignatureField';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { buildDvirReport, countItems, DVIR_ITEM_CODES } from '../../../domain/inspections/draft';
+import {
+  acknowledgeDefects,
+  buildDvirReport,
+  countItems,
+  listCheckedItems,
+} from '../../../domain/inspections/draft';
 import { useAction } from '../../../hooks/useAction';
-import { useFormat } from '../../../hooks/useFormat';
 import { useUserServices } from '../../../hooks/useServices';
 import { submitDvir } from '../../../services/work/inspectionDrafts';
 import { DefectCard } from '../components/DefectCard';
+import { OdometerRow } from '../components/OdometerRow';
 import { DVIR_ITEM_ICONS } from '../itemIcons';
 import type { InspectionFlow } from '../useInspectionFlow';
 import { StepScreen } from './StepScreen';
@@ -21,7 +26,6 @@ export function SignatureStep({ flow }: { flow: InspectionFlow }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useUserServices();
-  const format = useFormat();
   const { run, isRunning } = useAction();
   const { draft, odometer, vehicle } = flow;
   // Defects that were downloaded after the review step are shown here, and acknowledged by signing.
@@ -29,14 +33,8 @@ export function SignatureStep({ flow }: { flow: InspectionFlow }): ReactNode {
     draft.type === 'pre'
       ? flow.earlierDefects.filter(({ id }) => !draft.acknowledgedDefectIds.includes(id))
       : [];
-  const acknowledgedDefectIds = [
-    ...draft.acknowledgedDefectIds,
-    ...unreviewedDefects.map(({ id }) => id),
-  ];
-  const report = buildDvirReport({ ...draft, acknowledgedDefectIds }, odometer);
-  const failedItems = DVIR_ITEM_CODES.flatMap(code => draft.items[code] ?? []).filter(
-    item => !item.passed,
-  );
+  const report = buildDvirReport(acknowledgeDefects(draft, unreviewedDefects), odometer);
+  const failedItems = listCheckedItems(draft).filter(item => !item.passed);
 
   const submitReport = async (): Promise<void> => {
     if (
@@ -67,14 +65,7 @@ export function SignatureStep({ flow }: { flow: InspectionFlow }): ReactNode {
       ))}
       <SectionTitle>{t('inspections.sign.title')}</SectionTitle>
       <RowGroup>
-        {'odometerKm' in odometer && (
-          <ListRow
-            icon="speedometer-outline"
-            tone="info"
-            title={format.distance(odometer.odometerKm)}
-            subtitle={t('inspections.odometer.name')}
-          />
-        )}
+        {'odometerKm' in odometer && <OdometerRow odometerKm={odometer.odometerKm} />}
         {failedItems.length === 0 && (
           <ListRow
             icon="checkmark"
@@ -105,7 +96,7 @@ export function SignatureStep({ flow }: { flow: InspectionFlow }): ReactNode {
       <SignatureField
         label={t('inspections.sign.signature')}
         fileId={draft.signatureFileId}
-        onChange={signatureFileId => flow.edit({ signatureFileId })}
+        onChange={signatureFileId => flow.updateDraft({ signatureFileId })}
       />
     </StepScreen>
   );

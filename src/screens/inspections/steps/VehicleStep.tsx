@@ -32,12 +32,13 @@ export function VehicleStep({ flow }: { flow: InspectionFlow }): ReactNode {
   const matches = vehicles
     .filter(({ unitNo, plate }) => matchesSearch(search, unitNo, plate))
     .sort((a, b) => Number(b.id === initialVehicleId) - Number(a.id === initialVehicleId));
+  const hasSelection = vehicles.some(({ id }) => id === flow.draft.vehicleId);
   const header = (
     <>
       <SegmentedControl<DvirType>
         segments={DVIR_TYPES.map(value => ({ value, label: t(`inspections.types.${value}`) }))}
         selectedValue={flow.draft.type}
-        onSelect={type => flow.edit({ type })}
+        onSelect={type => flow.updateDraft({ type })}
       />
       <SectionTitle>{t('inspections.vehicle.question')}</SectionTitle>
       {vehicles.length > MAX_UNSEARCHED_VEHICLE_COUNT && (
@@ -48,19 +49,21 @@ export function VehicleStep({ flow }: { flow: InspectionFlow }): ReactNode {
   const renderVehicle = ({ id, unitNo, plate, outOfService }: Vehicle): ReactNode => (
     <ChoiceRow
       role="radio"
-      icon="bus-outline"
+      icon="truck-outline"
       tone={outOfService ? 'danger' : 'info'}
       label={t('common.unit', { unitNo })}
       description={joinDetails(plate, outOfService && t('common.outOfService'))}
       isSelected={id === flow.draft.vehicleId}
-      onPress={() => flow.edit({ vehicleId: id, acknowledgedDefectIds: [] })}
+      onPress={() =>
+        flow.updateDraft({ vehicleId: id, acknowledgedDefectIds: [], openDefectIds: [] })
+      }
     />
   );
   const empty = search ? (
     <EmptyState icon="search-outline" title={t('common.noMatches')} />
   ) : (
     <EmptyState
-      icon="bus-outline"
+      icon="truck-outline"
       title={t('inspections.vehicle.emptyTitle')}
       message={t('inspections.vehicle.emptyMessage')}
     />
@@ -69,7 +72,7 @@ export function VehicleStep({ flow }: { flow: InspectionFlow }): ReactNode {
     <StepScreen
       flow={flow}
       isScrollable={false}
-      blockerLabel={flow.vehicle ? undefined : t('inspections.vehicle.required')}
+      blockerLabel={hasSelection ? undefined : t('inspections.vehicle.required')}
       onAction={flow.goForward}
     >
       <QueryView query={query}>

@@ -41,6 +41,10 @@ export function ResolveDefectSheet({ defect, onClose }: Props): ReactNode {
     showToast({ tone: 'success', message: t('inspections.defects.done') });
     onClose();
   });
+  const selectOutcome = (value: DefectOutcome): void => {
+    form.setValue('outcome', value);
+    form.clearErrors('note');
+  };
   const handleClose = async (): Promise<void> => {
     if (await confirmDiscard()) {
       onClose();
@@ -59,7 +63,7 @@ export function ResolveDefectSheet({ defect, onClose }: Props): ReactNode {
       <ChoiceList
         choices={OUTCOMES.map(value => ({ value, label: t(`inspections.outcomes.${value}`) }))}
         selectedValue={outcome}
-        onSelect={value => form.setValue('outcome', value)}
+        onSelect={selectOutcome}
       />
       <FormTextField
         control={form.control}

@@ -6,64 +6,31 @@ import {
   useListVehiclesQuery,
   type Vehicle,
 } from '../../../api/generated/endpoints';
-import { Banner } from '../../../components/Banner';
-import { RowGroup } from '../../../components/Card';
 import { StackHeader } from '../../../components/Headers';
 import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { findLastReading } from '../../../domain/inspections/reports';
-import { joinDetails } from '../../../domain/text';
-import { useFormat } from '../../../hooks/useFormat';
-import { DefectCard } from '../../inspections/components/DefectCard';
-import { OutOfServiceBanner } from '../../inspections/components/OutOfServiceBanner';
-import { DefectActions } from '../defects/DefectActions';
 import { InspectionList } from './InspectionList';
+import { VehicleSummary } from './VehicleSummary';
 
-function VehicleSummary({ vehicle }: { vehicle: Vehicle }): ReactNode {
+function VehicleContent({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { defects = [], odometerReadings = [] } = useGetFleetConditionQuery().data ?? {};
-  const openDefects = defects.filter(
-    defect => defect.vehicleId === vehicle.id && !defect.resolution,
-  );
-  const reading = findLastReading(vehicle.id, odometerReadings);
+  const query = useGetFleetConditionQuery();
   return (
-    <>
-      {vehicle.outOfService && <OutOfServiceBanner unitNo={vehicle.unitNo} />}
-      {!vehicle.outOfService && !vehicle.retired && (
-        <Banner
-          tone="success"
-          icon="checkmark-circle"
-          title={t('inspections.vehicles.inService')}
+    <QueryView query={query}>
+      {condition => (
+        <InspectionList
+          filter={{ vehicleId: vehicle.id }}
+          header={
+            <>
+              <VehicleSummary vehicle={vehicle} condition={condition} />
+              <SectionTitle>{t('inspections.title')}</SectionTitle>
+            </>
+          }
         />
       )}
-      {vehicle.retired && (
-        <Banner tone="neutral" icon="archive-outline" title={t('console.vehicles.retired')} />
-      )}
-      {reading && (
-        <RowGroup>
-          <ListRow
-            icon="speedometer-outline"
-            tone="info"
-            title={format.distance(reading.odometerKm)}
-            subtitle={joinDetails(
-              t('inspections.odometer.lastReading'),
-              format.dateTime(reading.signedAt),
-            )}
-          />
-        </RowGroup>
-      )}
-      {openDefects.length > 0 && <SectionTitle>{t('inspections.defects.openTitle')}</SectionTitle>}
-      {openDefects.map(defect => (
-        <DefectCard key={defect.id} defect={defect}>
-          <DefectActions defect={defect} linksToReport />
-        </DefectCard>
-      ))}
-      <SectionTitle>{t('inspections.title')}</SectionTitle>
-    </>
+    </QueryView>
   );
 }
 
@@ -77,7 +44,9 @@ export function VehicleDetailScreen({
   const vehicle = query.data?.find(({ id }) => id === vehicleId);
   const header = (
     <StackHeader
-      title={vehicle ? t('common.unit', { unitNo: vehicle.unitNo }) : t('inspections.sign.vehicle')}
+      title={
+        vehicle ? t('common.unit', { unitNo: vehicle.unitNo }) : t('inspections.vehicles.title')
+      }
       subtitle={vehicle?.plate}
       action={
         vehicle && (
@@ -92,13 +61,8 @@ export function VehicleDetailScreen({
   );
   return (
     <Screen header={header} isScrollable={false}>
-      <QueryView query={query}>
-        {() => (
-          <InspectionList
-            filter={{ vehicleId }}
-            header={vehicle && <VehicleSummary vehicle={vehicle} />}
-          />
-        )}
+      <QueryView<Vehicle> query={{ ...query, currentData: vehicle }}>
+        {data => <VehicleContent vehicle={data} />}
       </QueryView>
     </Screen>
   );

@@ -1,32 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListVehiclesQuery, type Vehicle } from '../../../api/generated/endpoints';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
-import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { EmptyState } from '../../../components/States';
+import type { Tone } from '../../../theme/tokens';
 
 function needsRepair(vehicle: Vehicle): boolean {
   return vehicle.outOfService && !vehicle.retired;
 }
 
+function describeState(t: TFunction, vehicle: Vehicle): { label: string; tone: Tone } | undefined {
+  if (vehicle.retired) {
+    return { label: t('console.vehicles.retired'), tone: 'neutral' };
+  }
+  return vehicle.outOfService ? { label: t('common.outOfService'), tone: 'danger' } : undefined;
+}
+
 function VehicleRow({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const serviceTone = vehicle.outOfService ? 'danger' : 'info';
-  const serviceChip = vehicle.outOfService ? (
-    <Chip tone="danger" label={t('common.outOfService')} />
-  ) : undefined;
+  const chip = describeState(t, vehicle);
   return (
     <ListRow
-      icon="bus-outline"
-      tone={vehicle.retired ? 'neutral' : serviceTone}
+      icon="truck-outline"
+      tone={chip?.tone ?? 'info'}
       title={t('common.unit', { unitNo: vehicle.unitNo })}
       subtitle={vehicle.plate}
-      trailing={vehicle.retired ? <Chip label={t('console.vehicles.retired')} /> : serviceChip}
+      chip={chip}
       onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
     />
   );
@@ -54,7 +59,7 @@ export function VehiclesTab(): ReactNode {
           }
           empty={
             <EmptyState
-              icon="bus-outline"
+              icon="truck-outline"
               title={t('console.vehicles.emptyTitle')}
               message={t('console.vehicles.emptyMessage')}
               action={addAction}
