@@ -1,4 +1,4 @@
-import { evaluateTiles, findNextIndex, toggleSign } from './workflow';
+import { evaluateTiles, findNextIndex, isIncompleteNumber, toggleSign } from './workflow';
 
 const TILES = [
   { id: 'weight', kind: 'number', required: false },
@@ -47,4 +47,15 @@ test('the next tile is the first later one without an answer', () => {
 
 test('toggleSign adds and removes a minus sign', () => {
   expect([toggleSign('10'), toggleSign('-10')]).toEqual(['-10', '10']);
+});
+
+test.each([
+  ['-', true],
+  ['12.', true],
+  ['1,234.', true],
+  ['12..', false],
+  ['abc.', false],
+  ['1,5', false],
+])('isIncompleteNumber("%s") is %s', (text, expected) => {
+  expect(isIncompleteNumber(text)).toBe(expected);
 });

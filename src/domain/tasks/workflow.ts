@@ -71,6 +71,11 @@ export function findNextIndex(states: TileState[], currentIndex: number): number
   return nextIndex === -1 ? undefined : nextIndex;
 }
 
+/** Whether `text` is a number that ends in a sign or a mark, such as "-" or "12.". */
+export function isIncompleteNumber(text: string): boolean {
+  return /^-$|^-?(\d+([., ]\d+)*)?[.,]$/.test(text.trim());
+}
+
 /** Returns `text` with a leading minus sign added or removed. */
 export function toggleSign(text: string): string {
   const trimmedText = text.trim();

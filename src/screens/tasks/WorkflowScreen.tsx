@@ -5,10 +5,10 @@ import { useListOwnTasksQuery } from '../../api/generated/endpoints';
 import { StackHeader } from '../../components/Headers';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
 import { useAppSelector } from '../../store/hooks';
 import { selectOwnTasks } from '../../store/taskSelectors';
 import { AnswerList } from './components/AnswerList';
+import { MissingTask } from './components/MissingTask';
 import { Workflow } from './components/Workflow';
 
 /** The steps of an open task, or the answers of a completed one. */
@@ -28,11 +28,7 @@ export function WorkflowScreen({ route }: StaticScreenProps<{ taskId: string }>)
           task ? (
             <AnswerList task={task} />
           ) : (
-            <EmptyState
-              icon="clipboard-outline"
-              tone="neutral"
-              title={t('tasks.workflow.missingTitle')}
-            />
+            <MissingTask title={t('tasks.workflow.missingTitle')} />
           )
         }
       </QueryView>

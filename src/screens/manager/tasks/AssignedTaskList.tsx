@@ -4,40 +4,38 @@ import { useTranslation } from 'react-i18next';
 import { flattenPages } from '../../../api/pagination';
 import { workApi } from '../../../api/work';
 import { CardList } from '../../../components/CardList';
+import { Column, Row } from '../../../components/Layout';
+import { PillTabs } from '../../../components/PillTabs';
 import { QueryView } from '../../../components/QueryView';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { EmptyState } from '../../../components/States';
 import { TaskRow } from '../../tasks/components/TaskRow';
 
 type Filter = 'open' | 'done';
 
-type Props = { driverId?: string; actions?: ReactNode };
+type Props = {
+  driverId?: string;
+  /** The controls beside the filter. */
+  actions?: ReactNode;
+  emptyAction?: { label: string; onPress(): void };
+};
 
 /** The fleet's tasks, or one driver's, with their progress. */
-export function AssignedTaskList({ driverId, actions }: Props): ReactNode {
+export function AssignedTaskList({ driverId, actions, emptyAction }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [filter, setFilter] = useState<Filter>('open');
   const query = workApi.useTaskPagesInfiniteQuery({ driverId, completed: filter === 'done' });
-  const header = (
-    <>
-      {actions}
-      <SegmentedControl<Filter>
-        segments={[
-          { value: 'open', label: t('tasks.manager.open') },
-          { value: 'done', label: t('tasks.groups.done') },
-        ]}
-        selectedValue={filter}
-        onSelect={setFilter}
-      />
-    </>
-  );
+  const tabs: { value: Filter; label: string }[] = [
+    { value: 'open', label: t('tasks.manager.open') },
+    { value: 'done', label: t('tasks.groups.done') },
+  ];
   const empty =
     filter === 'open' ? (
       <EmptyState
         icon="clipboard-outline"
         title={t('tasks.manager.emptyTitle')}
         message={t('tasks.manager.emptyMessage')}
+        action={emptyAction}
       />
     ) : (
       <EmptyState
@@ -47,20 +45,31 @@ export function AssignedTaskList({ driverId, actions }: Props): ReactNode {
       />
     );
   return (
-    <CardList
-      items={query.currentData ? flattenPages(query.currentData) : []}
-      getKey={task => task.id}
-      renderItem={task => (
-        <TaskRow
-          task={task}
-          showsDriver={!driverId}
-          onPress={() => navigation.navigate('TaskReview', { taskId: task.id })}
-        />
-      )}
-      header={header}
-      empty={<QueryView query={query}>{() => empty}</QueryView>}
-      onRefresh={query.refetch}
-      onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
-    />
+    <>
+      <Row gap="none">
+        <Column fill>
+          <PillTabs<Filter> tabs={tabs} selectedValue={filter} onSelect={setFilter} />
+        </Column>
+        {actions}
+      </Row>
+      <QueryView query={query}>
+        {data => (
+          <CardList
+            items={flattenPages(data)}
+            getKey={task => task.id}
+            renderItem={task => (
+              <TaskRow
+                task={task}
+                showsDriver={!driverId}
+                onPress={() => navigation.navigate('TaskReview', { taskId: task.id })}
+              />
+            )}
+            empty={empty}
+            onRefresh={query.refetch}
+            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+          />
+        )}
+      </QueryView>
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toApiError } from '../../../api/apiError';
 import {
   useCancelTaskMutation,
   useGetTaskQuery,
@@ -13,6 +14,7 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useAction } from '../../../hooks/useAction';
 import { AnswerList } from '../../tasks/components/AnswerList';
+import { MissingTask } from '../../tasks/components/MissingTask';
 
 function CancelTaskButton({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
@@ -49,9 +51,18 @@ export function TaskReviewScreen({ route }: StaticScreenProps<{ taskId: string }
   const { t } = useTranslation();
   const query = useGetTaskQuery(route.params.taskId);
   const task = query.currentData;
+  const header = <StackHeader title={t('tasks.workflow.title')} />;
+  // The cache keeps a task that another manager has cancelled.
+  if (query.isError && toApiError(query.error).code === 'not_found') {
+    return (
+      <Screen header={header}>
+        <MissingTask title={t('tasks.manager.missingTitle')} />
+      </Screen>
+    );
+  }
   return (
     <Screen
-      header={<StackHeader title={t('tasks.workflow.title')} />}
+      header={header}
       footer={task && task.status !== 'done' && <CancelTaskButton task={task} />}
       onRefresh={query.refetch}
     >

@@ -2,30 +2,33 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Layout';
+import { IconButton } from '../../../components/IconButton';
 import { AssignedTaskList } from './AssignedTaskList';
 
 export function TasksSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openAssignment = (): void => navigation.navigate('AssignTask');
   const actions = (
-    <Row gap="sm" align="stretch">
+    <>
       <Button
-        fill
         size="compact"
-        variant="secondary"
-        icon="list-outline"
+        variant="text"
         label={t('tasks.forms.title')}
         onPress={() => navigation.navigate('Forms')}
       />
-      <Button
-        fill
-        size="compact"
+      <IconButton
+        variant="primary"
         icon="add"
-        label={t('tasks.assign.open')}
-        onPress={() => navigation.navigate('AssignTask')}
+        accessibilityLabel={t('tasks.assign.open')}
+        onPress={openAssignment}
       />
-    </Row>
+    </>
   );
-  return <AssignedTaskList actions={actions} />;
+  return (
+    <AssignedTaskList
+      actions={actions}
+      emptyAction={{ label: t('tasks.assign.open'), onPress: openAssignment }}
+    />
+  );
 }

@@ -13,6 +13,7 @@ import { joinDetails } from '../../../domain/text';
 import { MINUTE_SECONDS } from '../../../domain/time';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
+import { useAccount } from '../../../hooks/useServices';
 import { describeTaskTime } from '../taskText';
 
 const STATUS_STYLES = {
@@ -26,7 +27,9 @@ type Props = { task: Task; showsDriver?: boolean; onPress?(): void };
 
 export function TaskRow({ task, showsDriver, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { user, fleet } = useAccount();
+  // A manager enters due times in the fleet's time zone, and so reads them in it.
+  const format = useFormat(user.role === 'manager' ? fleet.timezone : undefined);
   const now = useNow(MINUTE_SECONDS);
   const status = isTaskOverdue(task, now) ? 'overdue' : task.status;
   const { tone, icon } = STATUS_STYLES[status];

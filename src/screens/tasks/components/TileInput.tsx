@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { fieldRules } from '../../../api/generated/fieldRules';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -10,7 +11,14 @@ import { Column, Row } from '../../../components/Layout';
 import { PhotoField } from '../../../components/media/PhotoField';
 import { ScannerSheet } from '../../../components/media/ScannerSheet';
 import { SignatureField } from '../../../components/media/SignatureField';
-import { toggleSign, type TileEntry, type TileState } from '../../../domain/tasks/workflow';
+import {
+  isIncompleteNumber,
+  toggleSign,
+  type TileEntry,
+  type TileState,
+} from '../../../domain/tasks/workflow';
+import { useTheme } from '../../../theme/ThemeContext';
+import { radii } from '../../../theme/tokens';
 
 const rules = fieldRules.TaskAnswer;
 
@@ -32,6 +40,7 @@ function FreeTextInput({ state, entry, onChange }: Props): ReactNode {
 
 function NumberInput({ state, entry: { text = '' }, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const error = isIncompleteNumber(text) ? undefined : state.error;
   return (
     <Column gap="xs">
       <Row gap="sm">
@@ -42,7 +51,7 @@ function NumberInput({ state, entry: { text = '' }, onChange }: Props): ReactNod
             placeholder={t('tasks.workflow.yourAnswer')}
             value={text}
             maxLength={20}
-            isInvalid={state.error !== undefined}
+            isInvalid={error !== undefined}
             onChangeText={nextText => onChange({ text: nextText })}
           />
         </Column>
@@ -54,9 +63,9 @@ function NumberInput({ state, entry: { text = '' }, onChange }: Props): ReactNod
           onPress={() => onChange({ text: toggleSign(text) })}
         />
       </Row>
-      {state.error && (
+      {error && (
         <AppText variant="caption" tone="danger" role="alert">
-          {t(`tasks.workflow.errors.${state.error}`)}
+          {t(`tasks.workflow.errors.${error}`)}
         </AppText>
       )}
     </Column>
@@ -126,13 +135,16 @@ function ScanInput({ state, entry, onChange }: Props): ReactNode {
 
 function CheckInput({ entry: { checked = false }, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const { background } = useTheme().tones[checked ? 'info' : 'neutral'];
   return (
-    <ChoiceRow
-      role="checkbox"
-      label={t('tasks.answers.yes')}
-      isSelected={checked}
-      onPress={() => onChange({ checked: !checked })}
-    />
+    <View style={[styles.checkbox, { backgroundColor: background }]}>
+      <ChoiceRow
+        role="checkbox"
+        label={t('tasks.answers.yes')}
+        isSelected={checked}
+        onPress={() => onChange({ checked: !checked })}
+      />
+    </View>
   );
 }
 
@@ -149,3 +161,5 @@ export function TileInput(props: Props): ReactNode {
   const Input = INPUTS[props.state.tile.kind];
   return <Input {...props} />;
 }
+
+const styles = StyleSheet.create({ checkbox: { borderRadius: radii.input } });
