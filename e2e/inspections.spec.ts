@@ -1,10 +1,5 @@
-import {
-  callApi,
-  createDriver,
-  createManager,
-  createVehicle,
-  listServerItems,
-} from './support/api';
+import { callApi, createDriver, listServerItems } from './support/api';
+import { interceptApi } from './support/capture';
 import { drawSignature, fetchFileStatus, takePhoto } from './support/media';
 import {
   chooseOption,
@@ -15,16 +10,17 @@ import {
   openTab,
   pressButton,
   setOnline,
+  setPermission,
   test,
 } from './support/phone';
-import { passUncheckedItems, reportUnsafeDefects } from './support/work';
+import {
+  createFleet,
+  openConsoleTab,
+  passUncheckedItems,
+  reportUnsafeDefects,
+} from './support/work';
 
 const REFUSAL = 'Unit 214 is out of service until a manager marks it repaired.';
-
-async function createFleet() {
-  const manager = await createManager();
-  return { manager, vehicle: await createVehicle(manager), driver: await createDriver(manager) };
-}
 
 async function startPreTrip(page) {
   await pressButton(page, 'Inspect');
@@ -55,12 +51,20 @@ async function requestDriving(page) {
 
 async function openDefectsTab(page, manager) {
   await openApp(page, manager);
-  await openTab(page, 'Console');
-  await openTab(page, 'Defects');
+  await openConsoleTab(page, 'defects');
 }
 
 async function listDvirs(manager) {
   return (await callApi(manager, 'GET', '/dvirs')).items;
+}
+
+async function markFirstDefectRepaired(manager) {
+  const [defect] = (await listDvirs(manager))[0].defects;
+  await callApi(manager, 'POST', `/defects/${defect.id}/resolution`, {
+    outcome: 'repaired',
+    note: 'New chamber',
+  });
+  return defect;
 }
 
 async function isOutOfService(manager) {
@@ -189,11 +193,7 @@ test('the next pre-trip shows an earlier defect and its resolution', async ({ pa
   await reportUnsafeDefects(await createDriver(manager, 'Dev Okafor'), vehicle, {
     brakes: 'Air leak',
   });
-  const [defect] = (await listDvirs(manager))[0].defects;
-  await callApi(manager, 'POST', `/defects/${defect.id}/resolution`, {
-    outcome: 'repaired',
-    note: 'New chamber',
-  });
+  const defect = await markFirstDefectRepaired(manager);
   await openApp(page, driver);
 
   await startPreTrip(page);
@@ -224,4 +224,114 @@ test('each odometer entry gets its value or a message', async ({ page }) => {
     await pressButton(page, 'Next');
     await expect(findText(page, 'Enter a reading from 0 to 1,864,113 mi.')).toBeVisible();
   }
+});
+
+test('a repair that an offline pre-trip could not show is shown by the next one', async ({
+  page,
+}) => {
+  const { manager, driver, vehicle } = await createFleet();
+  await reportUnsafeDefects(await createDriver(manager, 'Dev Okafor'), vehicle, {
+    brakes: 'Air leak',
+  });
+  await openApp(page, driver);
+  await startPreTrip(page);
+  await expect(findText(page, 'Not repaired yet')).toBeVisible();
+  await setOnline(page, false);
+  await markFirstDefectRepaired(manager);
+  await pressButton(page, 'I have reviewed these');
+  await passUncheckedItems(page);
+  await finishInspection(page);
+  await setOnline(page, true);
+  await expect.poll(() => listDvirs(manager)).toHaveLength(2);
+
+  await pressButton(page, 'Back');
+  await startPreTrip(page);
+
+  await expect(findText(page, /New chamber/)).toBeVisible();
+});
+
+test('a defect takes at most three photos', async ({ page }) => {
+  await openApp(page, (await createFleet()).driver);
+  await startPreTrip(page);
+  await openBrakeDefect(page);
+
+  await takePhoto(page);
+  await takePhoto(page);
+  await takePhoto(page);
+
+  await expect(findText(page, '3 of 3 photos')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Take photo' })).toHaveCount(0);
+});
+
+test('a defect is reported without photos when the camera is denied', async ({ page }) => {
+  const { manager, driver } = await createFleet();
+  await openApp(page, driver);
+  await setPermission(page, 'camera', 'blocked');
+  await startPreTrip(page);
+  await openBrakeDefect(page);
+
+  await expect(page.getByRole('button', { name: /^Open settings$/i })).toBeVisible();
+  await fillFields(page, { Note: 'Worn pads' });
+  await pressButton(page, 'Save defect');
+  await passUncheckedItems(page);
+  await finishInspection(page);
+
+  await expect.poll(() => listDvirs(manager)).toMatchObject([{ defects: [{ note: 'Worn pads' }] }]);
+});
+
+test('a draft cannot start in a vehicle that is retired after it was chosen', async ({ page }) => {
+  const { manager, driver, vehicle } = await createFleet();
+  await openApp(page, driver);
+  await startPreTrip(page);
+  await pressButton(page, 'Previous step');
+
+  await callApi(manager, 'PUT', `/vehicles/${vehicle.id}`, {
+    unitNo: '214',
+    plate: vehicle.plate,
+    retired: true,
+  });
+
+  await expect(page.getByRole('button', { name: 'Choose a vehicle to continue' })).toBeDisabled();
+});
+
+test('choosing Repaired withdraws the request for a note', async ({ page }) => {
+  const { manager, driver, vehicle } = await createFleet();
+  await reportUnsafeDefects(driver, vehicle, { brakes: 'Air leak' });
+  await openDefectsTab(page, manager);
+  await pressButton(page, 'Resolve Brakes');
+  await chooseOption(page, 'No repair needed');
+  await pressButton(page, 'Resolve defect');
+  await expect(findText(page, 'Say why it needs no repair.')).toBeVisible();
+
+  await chooseOption(page, 'Repaired');
+
+  await expect(findText(page, 'Say why it needs no repair.')).toHaveCount(0);
+});
+
+test('a vehicle’s page says so when its defects cannot be loaded', async ({ page }) => {
+  await interceptApi(page, '/fleet/condition', 'fail');
+  await openApp(page, (await createFleet()).manager);
+  await openConsoleTab(page, 'vehicles');
+
+  await pressButton(page, /^Unit 214/);
+
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+});
+
+test('a reading below the last one needs a confirmation', async ({ page }) => {
+  const { driver, vehicle } = await createFleet();
+  await reportUnsafeDefects(driver, vehicle, {});
+  await openApp(page, driver);
+  await startPreTrip(page);
+  await passUncheckedItems(page);
+  await pressButton(page, 'Next');
+  await expect(findText(page, '100,000 mi')).toBeVisible();
+  await fillFields(page, { 'Odometer (mi)': '10,050' });
+  await expect(findText(page, /lower than the last reading/)).toHaveCount(0);
+
+  await pressButton(page, 'Next');
+  await expect(findText(page, /lower than the last reading/)).toBeVisible();
+  await pressButton(page, 'The reading is correct');
+
+  await expect(findText(page, 'Review and sign')).toBeVisible();
 });

@@ -17,7 +17,7 @@ import {
   setOnline,
   test,
 } from './support/phone';
-import { assignWorkflow } from './support/work';
+import { assignWorkflow, openConsoleTab } from './support/work';
 
 async function createTask(kindsByLabel) {
   const manager = await createManager();
@@ -32,8 +32,7 @@ async function openWorkflow(page) {
 
 async function openAssignTab(page, manager) {
   await openApp(page, manager);
-  await openTab(page, 'Console');
-  await openTab(page, 'Assign');
+  await openConsoleTab(page, 'assign');
 }
 
 test('acceptance 7: the third tile stays locked without the required photo', async ({ page }) => {
@@ -160,4 +159,79 @@ test('a canceled task leaves the driver’s open screen', async ({ page, secondP
   await secondPage.getByRole('dialog').getByRole('button', { name: 'Cancel task' }).click();
 
   await expect(findText(page, 'This task is no longer assigned to you')).toBeVisible();
+});
+
+test('a task that another manager cancels leaves the open review screen', async ({ page }) => {
+  const { manager, task } = await createTask({ Seal: 'scan' });
+  await openAssignTab(page, manager);
+  await pressButton(page, /^Deliver load 4471/);
+  await expect(page.getByRole('button', { name: 'Cancel task' })).toBeVisible();
+
+  await callApi(manager, 'DELETE', `/tasks/${task.id}`);
+
+  await expect(findText(page, 'This task was canceled')).toBeVisible();
+});
+
+test('a number that is still being typed shows no error', async ({ page }) => {
+  await openApp(page, (await createTask({ Weight: 'number' })).driver);
+  await openWorkflow(page);
+  await fillFields(page, { Weight: '12..' });
+  await expect(findText(page, 'Enter a number, like 24 or 12.5.')).toBeVisible();
+
+  await fillFields(page, { Weight: '12.' });
+
+  await expect(findText(page, 'Enter a number, like 24 or 12.5.')).toHaveCount(0);
+});
+
+test('a manager in another time zone reads the due time that they entered', async ({ page }) => {
+  const manager = await createManager({ timezone: 'America/Los_Angeles' });
+  const driver = await createDriver(manager);
+  const dueAt = new Date(Date.now() + 3_600_000);
+  await assignWorkflow(manager, driver, { Seal: 'scan' }, dueAt);
+  const fleetTime = dueAt.toLocaleTimeString('en-US', {
+    timeZone: manager.fleet.timezone,
+    timeStyle: 'short',
+  });
+
+  await openAssignTab(page, manager);
+
+  await expect(findText(page, fleetTime)).toBeVisible();
+});
+
+test('an optional step can be skipped', async ({ page }) => {
+  const manager = await createManager();
+  const driver = await createDriver(manager);
+  const form = (await callApi(manager, 'GET', '/forms')).find(
+    ({ name }) => name === 'Incident report',
+  );
+  await callApi(manager, 'POST', '/tasks', {
+    formId: form.id,
+    title: 'Deliver load 4471',
+    driverIds: [driver.user.id],
+  });
+  await openApp(page, driver);
+  await openWorkflow(page);
+  await fillFields(page, { 'What happened?': 'Scraped a bollard' });
+  await pressButton(page, 'Next');
+
+  await pressButton(page, 'Skip this step');
+  await pressButton(page, 'Skip this step');
+  await drawSignature(page);
+  await pressButton(page, 'Complete task');
+
+  await expect
+    .poll(() => callApi(driver, 'GET', '/me/tasks'))
+    .toMatchObject([
+      { status: 'done', answers: [{ tileId: 'description' }, { tileId: 'driver' }] },
+    ]);
+});
+
+test('an assigned task keeps its steps when the form is deleted', async ({ page }) => {
+  const { manager, driver, task } = await createTask({ Seal: 'scan', Cargo: 'photo' });
+  await callApi(manager, 'DELETE', `/forms/${task.formId}`);
+  await openApp(page, driver);
+
+  await openWorkflow(page);
+
+  await expect(page.getByRole('button', { name: 'Cargo, Locked' })).toBeVisible();
 });

@@ -1,7 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { DVIR_ITEM_CODES } from '../../src/domain/inspections/draft';
-import { buildItem, callApi, syncItems } from './api';
-import { translate } from './capture';
+import { buildItem, callApi, createDriver, createManager, createVehicle, syncItems } from './api';
+import { pressByKey, translate } from './capture';
+
+/** Creates a fleet with Unit 214 and one driver. */
+export async function createFleet() {
+  const manager = await createManager();
+  return { manager, vehicle: await createVehicle(manager), driver: await createDriver(manager) };
+}
+
+export async function openConsoleTab(page, tabName) {
+  await pressByKey(page, 'common.tabs.Console', 'tab');
+  await pressByKey(page, `console.tabs.${tabName}`, 'tab');
+}
 
 /** Syncs a pre-trip report from another phone. `notesByCode` names its unsafe defects. */
 export function reportUnsafeDefects(driver, vehicle, notesByCode) {
@@ -39,7 +50,7 @@ export async function passUncheckedItems(page, maxCount = Infinity) {
 }
 
 /** Assigns a new form with one required tile per entry of `kindsByLabel`, and returns the task. */
-export async function assignWorkflow(manager, driver, kindsByLabel) {
+export async function assignWorkflow(manager, driver, kindsByLabel, dueAt?) {
   const tiles = Object.entries(kindsByLabel).map(([label, kind]) => ({
     id: randomUUID(),
     kind,
@@ -51,6 +62,7 @@ export async function assignWorkflow(manager, driver, kindsByLabel) {
     formId: form.id,
     title: 'Deliver load 4471',
     driverIds: [driver.user.id],
+    dueAt,
   });
   return task;
 }

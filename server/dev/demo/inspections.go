@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	inspectedDayCount = 3
+	inspectedDayCount = 4
 	dailyDistanceKm   = 725
 )
 
