@@ -104,10 +104,10 @@ export async function buildSampleFile(page, kind: 'image' | 'video' | 'pdf') {
     : { name: 'clip.mp4', mimeType: 'video/mp4', buffer };
 }
 
-/** Chooses `file` in the last empty `UploadField`. */
-export async function chooseFile(page, file) {
+/** Chooses `file` in the picker that a button opens: by default, that of the last empty `UploadField`. */
+export async function chooseFile(page, file, buttonKey = 'media.upload.choose') {
   const chooser = page.waitForEvent('filechooser');
-  await pressByKey(page, 'media.upload.choose');
+  await pressByKey(page, buttonKey);
   await (await chooser).setFiles(file);
 }
 

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useContext, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -15,6 +15,7 @@ import { radii, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { ScreenChromeContext } from './ScreenChrome';
 
 type Props = PropsWithChildren<{
   title: string;
@@ -43,6 +44,7 @@ function Backdrop(props: BottomSheetBackdropProps & { isPressable: boolean }): R
 export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: Props): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
+  const chrome = useContext(ScreenChromeContext);
   const insets = useSafeAreaInsets();
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(onClose);
@@ -91,7 +93,7 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: P
                       onPress={onClose}
                     />
                   </Row>
-                  {children}
+                  <ScreenChromeContext value={chrome}>{children}</ScreenChromeContext>
                 </Column>
               </BottomSheetScrollView>
             </BottomSheet>

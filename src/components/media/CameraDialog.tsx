@@ -9,7 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { darkTheme, MINIMUM_TARGET_SIZE, radii } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
-import { EmptyState, ErrorBanner } from '../States';
+import { EmptyState } from '../States';
 import { MediaDialog } from './MediaDialog';
 
 type Props = {
@@ -17,7 +17,6 @@ type Props = {
   cameraRef?: Ref<CameraHandle>;
   /** Turns on the barcode scanner and its guide. */
   onScanned?(code: string): void;
-  error?: unknown;
   renderControl(isReady: boolean): ReactNode;
   onClose(): void;
 };
@@ -27,7 +26,6 @@ export function CameraDialog({
   title,
   cameraRef,
   onScanned,
-  error,
   renderControl,
   onClose,
 }: Props): ReactNode {
@@ -72,7 +70,6 @@ export function CameraDialog({
         />
         {onScanned && <View style={styles.guide} />}
       </View>
-      <ErrorBanner error={error} />
       <Row justify="space-between">
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}

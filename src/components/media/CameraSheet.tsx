@@ -1,13 +1,13 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
 import { useUserServices } from '../../hooks/useServices';
 import type { CameraHandle } from '../../native/types/media';
 import { storePhoto } from '../../services/files/localFiles';
 import { darkTheme, radii, spacing } from '../../theme/tokens';
 import { Touchable } from '../Touchable';
 import { CameraDialog } from './CameraDialog';
-import { useDialogSave } from './useDialogSave';
 
 type Props = { title: string; onCaptured(fileId: string): void; onClose(): void };
 
@@ -16,7 +16,7 @@ export function CameraSheet({ title, onCaptured, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const services = useUserServices();
   const cameraRef = useRef<CameraHandle>(null);
-  const { isSaving, error, save } = useDialogSave();
+  const { run, isRunning } = useAction();
 
   const capturePhoto = async (): Promise<void> => {
     services.native.playHaptic('selection');
@@ -25,9 +25,9 @@ export function CameraSheet({ title, onCaptured, onClose }: Props): ReactNode {
   const renderShutter = (isReady: boolean): ReactNode => (
     <Touchable
       accessibilityLabel={t('media.camera.capture')}
-      disabled={!isReady || isSaving}
-      onPress={() => save(capturePhoto)}
-      style={[styles.shutter, (!isReady || isSaving) && styles.disabled]}
+      disabled={!isReady || isRunning}
+      onPress={() => run(capturePhoto)}
+      style={[styles.shutter, (!isReady || isRunning) && styles.disabled]}
     >
       <View style={styles.shutterCenter} />
     </Touchable>
@@ -36,7 +36,6 @@ export function CameraSheet({ title, onCaptured, onClose }: Props): ReactNode {
     <CameraDialog
       title={title}
       cameraRef={cameraRef}
-      error={error}
       renderControl={renderShutter}
       onClose={onClose}
     />

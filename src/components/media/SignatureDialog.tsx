@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useConfirmDiscard } from '../../hooks/useDiscardGuard';
 import { useUserServices } from '../../hooks/useServices';
 import { storeSignature } from '../../services/files/localFiles';
 import { lightTheme, radii } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Column, Row } from '../Layout';
-import { ErrorBanner } from '../States';
 import { MediaDialog } from './MediaDialog';
-import { useDialogSave } from './useDialogSave';
 
 type Props = { title: string; onSigned(fileId: string): void; onClose(): void };
 
@@ -22,14 +22,20 @@ export function SignatureDialog({ title, onSigned, onClose }: Props): ReactNode 
   const { SignaturePad } = services.native;
   const [pngBase64, setPngBase64] = useState('');
   const [clearCount, setClearCount] = useState(0);
-  const { isSaving, error, save } = useDialogSave();
+  const { run, isRunning } = useAction();
+  const confirmDiscard = useConfirmDiscard(pngBase64 !== '');
 
   const clearPad = (): void => {
     setPngBase64('');
     setClearCount(clearCount + 1);
   };
+  const handleClose = async (): Promise<void> => {
+    if (await confirmDiscard()) {
+      onClose();
+    }
+  };
   return (
-    <MediaDialog title={title} onClose={onClose}>
+    <MediaDialog title={title} onClose={handleClose}>
       <Column fill justify="center">
         <View style={styles.pad}>
           <SignaturePad
@@ -44,15 +50,14 @@ export function SignatureDialog({ title, onSigned, onClose }: Props): ReactNode 
           {t('media.signature.hint')}
         </AppText>
       </Column>
-      <ErrorBanner error={error} />
       <Row>
         <Button fill variant="secondary" label={t('media.signature.clear')} onPress={clearPad} />
         <Button
           fill
           label={t('media.signature.use')}
           isDisabled={!pngBase64}
-          isLoading={isSaving}
-          onPress={() => save(async () => onSigned(await storeSignature(services, pngBase64)))}
+          isLoading={isRunning}
+          onPress={() => run(async () => onSigned(await storeSignature(services, pngBase64)))}
         />
       </Row>
     </MediaDialog>

@@ -77,8 +77,9 @@ export function UploadField(props: Props): ReactNode {
     latestPropsRef.current.onUploadingChange?.(false);
   };
 
+  const formErrorText = errorText && upload ? t('media.upload.wait') : errorText;
   return (
-    <MediaField label={label} errorText={error ? describeError(t, error) : errorText}>
+    <MediaField label={label} errorText={error ? describeError(t, error) : formErrorText}>
       {upload && (
         <Row>
           <TintedIcon icon="cloud-upload-outline" tone="info" />

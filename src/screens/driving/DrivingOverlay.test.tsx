@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildStatusChange } from '../../../test/builders';
 import { driveFor, MINUTE_MS, signInWithItems, turnOffFor } from '../../../test/driving';
 import { advanceTime, TestPhone } from '../../../test/TestPhone';
 import { selectDutyStatus, selectLogbook } from '../../store/logbookSelectors';
+import { sosSheetChanged } from '../../store/realtimeSlice';
 
 async function pressButton(name) {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
@@ -40,6 +41,17 @@ describe('the Driving screen', () => {
     await driveFor(phone, 0, 15_000);
 
     expect(screen.queryByLabelText('Driving screen')).toBeNull();
+  });
+
+  test('waits for an open SOS sheet to close', async () => {
+    const phone = await renderAfterDrive(0, 15_000);
+    act(() => phone.runtime.store.dispatch(sosSheetChanged('choice')));
+
+    await driveFor(phone, 90, 15_000);
+
+    expect(screen.queryByLabelText('Driving screen')).toBeNull();
+    await pressButton('Close');
+    expect(screen.getByLabelText('Driving screen')).toBeOnTheScreen();
   });
 
   test('stays away after a passenger dismisses it, also past a traffic light', async () => {

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
 import { selectQuestionType } from '../../services/tracking/selectQuestionType';
 import { useAppSelector } from '../../store/hooks';
 import { selectLogbook } from '../../store/logbookSelectors';
@@ -10,6 +11,22 @@ import { GapQuestionSheet } from './components/GapQuestionSheet';
 import { PermissionIntroduction } from './components/PermissionIntroduction';
 import { StopQuestionSheet } from './components/StopQuestionSheet';
 import { DrivingScreen } from './DrivingScreen';
+
+/** Covers every open sheet and dialog, except that it waits for an open SOS sheet to close. */
+function DrivingLayer({ onDismiss }: { onDismiss(): void }): ReactNode {
+  const isSosSheetOpen = useAppSelector(state => state.realtime.sosSheet !== undefined);
+  const [isWaiting, setIsWaiting] = useState(isSosSheetOpen);
+  if (isWaiting && !isSosSheetOpen) {
+    setIsWaiting(false);
+  }
+  return isWaiting ? null : (
+    <Portal>
+      <ThemeContext value={darkTheme}>
+        <DrivingScreen onDismiss={onDismiss} />
+      </ThemeContext>
+    </Portal>
+  );
+}
 
 /** What tracking puts over the app: the Driving screen while the truck moves, and questions while it stands. */
 export function DrivingOverlay(): ReactNode {
@@ -32,9 +49,5 @@ export function DrivingOverlay(): ReactNode {
   if (statusChange?.payload.status !== 'D' || statusChange.id === dismissedChangeId) {
     return null;
   }
-  return (
-    <ThemeContext value={darkTheme}>
-      <DrivingScreen onDismiss={() => setDismissedChangeId(statusChange.id)} />
-    </ThemeContext>
-  );
+  return <DrivingLayer onDismiss={() => setDismissedChangeId(statusChange.id)} />;
 }

@@ -7,7 +7,7 @@ import type { LocalValueKey } from '../LocalValues';
 import type { UserServices } from '../types';
 
 /** Keeps the text of a photographed page readable, at a few hundred kilobytes. */
-export const PHOTO_SIDE_PIXELS = 1920;
+const PHOTO_SIDE_PIXELS = 1920;
 
 export function getFileKey(fileId: string): LocalValueKey<LocalFile> {
   return { name: FILE_KEY_PREFIX + fileId };
@@ -70,13 +70,22 @@ export async function removeFile(services: UserServices, file: LocalFile): Promi
   await services.localValues.remove(getFileKey(file.id));
 }
 
+/** Converts a photo, HEIC included, to a smaller JPEG. */
+export function resizePhoto(
+  { native }: UserServices,
+  photo: TemporaryFile,
+): Promise<TemporaryFile> {
+  return native.resizeImage(photo, PHOTO_SIDE_PIXELS).catch((error: unknown) => {
+    throw createApiError('unreadable_image', `Failed to decode ${photo.mimeType}: ${error}`);
+  });
+}
+
 /** Resizes a photo, stores it as a draft and returns its file ID. */
 export async function storePhoto(services: UserServices, photo: TemporaryFile): Promise<string> {
-  const { fileSystem, resizeImage } = services.native;
-  const resized = await resizeImage(photo, PHOTO_SIDE_PIXELS);
+  const resized = await resizePhoto(services, photo);
   const id = createUuid();
   await storeFile(services, { id, mimeType: resized.mimeType, state: 'draft' }, path =>
-    fileSystem.importFile(resized, path),
+    services.native.fileSystem.importFile(resized, path),
   );
   return id;
 }

@@ -4,7 +4,7 @@ import type { StoredFile } from '../../api/generated/endpoints';
 import { getSizeLimitBytes } from '../../domain/files';
 import type { FileKind, PickedFile, TemporaryFile } from '../../native/types/media';
 import type { UserServices } from '../types';
-import { PHOTO_SIDE_PIXELS } from './localFiles';
+import { resizePhoto } from './localFiles';
 import { uploadFile } from './transfers';
 
 const MIME_TYPE_PREFIXES: Record<FileKind, string> = {
@@ -15,12 +15,10 @@ const MIME_TYPE_PREFIXES: Record<FileKind, string> = {
 
 type UploadOptions = { kinds: FileKind[]; signal: AbortSignal; onProgress(fraction: number): void };
 
-/** A photo becomes a JPEG, which converts HEIC too. A PNG stays as it is, to keep its transparency. */
-async function prepareSource({ native }: UserServices, file: PickedFile): Promise<TemporaryFile> {
+/** A PNG is not converted, to keep its transparency. */
+async function prepareSource(services: UserServices, file: PickedFile): Promise<TemporaryFile> {
   if (file.mimeType.startsWith('image/') && file.mimeType !== 'image/png') {
-    return native.resizeImage(file, PHOTO_SIDE_PIXELS).catch((error: unknown) => {
-      throw createApiError('unsupported_file_type', `Failed to decode ${file.name}: ${error}`);
-    });
+    return resizePhoto(services, file);
   }
   if (file.sizeBytes > getSizeLimitBytes(file.mimeType)) {
     throw createApiError('file_too_large', `${file.name} has ${file.sizeBytes} bytes`);
