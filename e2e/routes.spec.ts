@@ -1,4 +1,11 @@
-import { buildStatusChange, callApi, createDriver, createManager, syncItems } from './support/api';
+import {
+  buildItem,
+  buildStatusChange,
+  callApi,
+  createDriver,
+  createManager,
+  syncItems,
+} from './support/api';
 import {
   chooseOption,
   expect,
@@ -10,6 +17,7 @@ import {
   pressButton,
   setGps,
   setOnline,
+  setPermission,
   test,
 } from './support/phone';
 
@@ -145,6 +153,41 @@ test('the server shortens an order that backtracks', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Edit stop 3, Amarillo DC' })).toBeVisible();
 });
 
+test('a manager edits an assigned route, and the driver sees the new stops', async ({
+  page,
+  secondPage,
+}) => {
+  const { manager, driver } = await createFleetWithRoute();
+  await openApp(secondPage, driver);
+  await expect(findText(secondPage, 'Next stop: Elk City fuel')).toBeVisible();
+  await openManagerRoutes(page, manager);
+  await pressButton(page, /^Load 4471/);
+
+  await pressButton(page, 'Edit route');
+  await fillFields(page, { 'Route name': 'Load 4472' });
+  await pressButton(page, 'Move Amarillo DC up');
+  await pressButton(page, 'Review timeline');
+  await pressButton(page, 'Save changes');
+
+  await expect(findText(secondPage, 'Next stop: Amarillo DC')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Load 4472' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('button', { name: /^Load 447/ })).toHaveText([/^Load 4472/]);
+});
+
+test('an edit is refused once the driver has started the route', async ({ page }) => {
+  const { manager, driver, fetchRoute } = await createFleetWithRoute();
+  await openManagerRoutes(page, manager);
+  await pressButton(page, /^Load 4471/);
+  await pressButton(page, 'Edit route');
+  await pressButton(page, 'Review timeline');
+  await syncItems(driver, [buildItem(driver, 'routeStart', { routeId: (await fetchRoute()).id })]);
+
+  await pressButton(page, 'Save changes');
+
+  await expect(findText(page, /^The driver has started this route/)).toBeVisible();
+});
+
 test('Navigate warns once, starts the route and opens the maps app', async ({ page }) => {
   const { driver, fetchRoute } = await createFleetWithRoute();
   await openNextStop(page, driver);
@@ -170,6 +213,39 @@ test('GPS marks an arrival, and the manager sees it live', async ({ page, second
 
   await expect(findText(page, 'Arrived at Elk City fuel')).toBeVisible({ timeout: 20_000 });
   await expect(findText(secondPage, /^1 of 2 stops/)).toBeVisible();
+});
+
+test('the notification of an arrival opens its route', async ({ page }) => {
+  const { driver, fetchRoute } = await createFleetWithRoute();
+  await syncItems(driver, [buildItem(driver, 'routeStart', { routeId: (await fetchRoute()).id })]);
+  await openApp(page, driver);
+  await expect(findText(page, 'Next stop: Elk City fuel')).toBeVisible();
+  await page.evaluate(() => window.phone.simulator.update({ isForeground: false }));
+  await setGps(page, { lat: ELK_CITY.lat, lon: ELK_CITY.lon });
+  await expect
+    .poll(async () => (await getSimulatorState(page)).displayedNotifications)
+    .toContainEqual(expect.objectContaining({ id: 'route-arrival' }));
+
+  await page.evaluate(() => {
+    window.phone.simulator.update({ isForeground: true });
+    window.phone.simulator.pressNotification('route-arrival');
+  });
+
+  await expect(page.getByRole('heading', { name: 'Load 4471' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Undo', exact: true })).toBeVisible();
+});
+
+test('with location denied, a banner explains it and a stop is marked by hand', async ({
+  page,
+}) => {
+  const { driver } = await createFleetWithRoute();
+  await openNextStop(page, driver);
+  await setPermission(page, 'location', 'blocked');
+
+  await pressButton(page, 'Mark arrived');
+
+  await expect(page.getByRole('alert').filter({ hasText: /location/i })).toBeVisible();
+  await expect(findText(page, 'Arrived at Elk City fuel')).toBeVisible();
 });
 
 test('arrivals marked offline finish the route after reconnecting', async ({ page }) => {

@@ -1316,6 +1316,47 @@ paths:
           description: The route is cancelled
         default:
           $ref: "#/components/responses/Error"
+  /routes/{routeId}/replacement:
+    post:
+      operationId: replaceRoute
+      summary: Cancel a route that is not started, and assign another in the same transaction
+      description: The replacement has a new ID, so arrivals that an offline phone recorded for the old
+        stops cannot apply to the new ones. A started route gets 409 `route_started`.
+      tags:
+        - Routes
+      security:
+        - bearerAuth:
+            - manager
+      parameters:
+        - name: routeId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RouteRequest"
+            example:
+              driverId: 0198c0de-0000-7000-8000-000000000001
+              name: Load 4471
+              startsAt: "2026-06-10T14:00:00Z"
+              stops:
+                - name: Amarillo DC
+                  lat: 35.2
+                  lon: -101.8
+                  dwellMinutes: 30
+      responses:
+        "200":
+          description: The replacement
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Route"
+        default:
+          $ref: "#/components/responses/Error"
   /route-previews:
     post:
       operationId: previewRoute

@@ -32,6 +32,12 @@ func (server *Server) AssignRoute(ctx context.Context, request contract.AssignRo
 	return contract.AssignRoute200JSONResponse(assigned), err
 }
 
+// ReplaceRoute implements POST /routes/{routeId}/replacement.
+func (server *Server) ReplaceRoute(ctx context.Context, request contract.ReplaceRouteRequestObject) (contract.ReplaceRouteResponseObject, error) {
+	replacement, err := server.routes.Replace(ctx, auth.GetCaller(ctx), request.RouteID, *request.Body)
+	return contract.ReplaceRoute200JSONResponse(replacement), err
+}
+
 // CancelRoute implements DELETE /routes/{routeId}.
 func (server *Server) CancelRoute(ctx context.Context, request contract.CancelRouteRequestObject) (contract.CancelRouteResponseObject, error) {
 	return contract.CancelRoute204Response{}, server.routes.Cancel(ctx, auth.GetCaller(ctx).FleetID, request.RouteID)

@@ -9,14 +9,12 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"dutyline/server/internal/account"
 	"dutyline/server/internal/apperror"
 	"dutyline/server/internal/auth"
 	"dutyline/server/internal/contract"
-	"dutyline/server/internal/database"
-	"dutyline/server/internal/notification"
-	"dutyline/server/internal/realtime"
 )
 
 // These limits bound the work of calculating one driver's schedules.
@@ -50,41 +48,88 @@ func (service Service) Preview(ctx context.Context, manager auth.Principal, requ
 
 // Assign stores a route and tells its driver.
 func (service Service) Assign(ctx context.Context, manager auth.Principal, request contract.RouteRequest) (contract.Route, error) {
-	db := service.DB.WithContext(ctx)
-	candidate, err := loadDraft(db, manager, request, service.Now())
+	var route Route
+	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		route, err = insertRoute(tx, manager, request, service.Now())
+		return err
+	})
 	if err != nil {
 		return contract.Route{}, err
 	}
-	route := candidate.route
-	if err := db.Transaction(func(tx *gorm.DB) error { return tx.Create(&route).Error }); err != nil {
-		return contract.Route{}, fmt.Errorf("create route: %w", err)
-	}
-	service.publishChange(ctx, route)
-	notice := buildNotice(notification.Text{En: "New route", Es: "Nueva ruta"}, route)
-	notice.Screen, notice.Params = "RouteDetail", map[string]string{"routeId": route.ID.String()}
-	notification.Service{Dependencies: service.Dependencies}.SendToUsers(ctx, notice, route.DriverID)
+	service.announceAssignment(ctx, route, assignedTitle)
 	return route.toContract(manager.Location, nil), nil
+}
+
+// Replace cancels a route that is not started and assigns request instead. The stops are not updated
+// in place, because an offline phone may already hold arrivals that refer to them by sequence.
+func (service Service) Replace(ctx context.Context, manager auth.Principal, routeID uuid.UUID, request contract.RouteRequest) (contract.Route, error) {
+	var original, replacement Route
+	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if original, err = cancelRoute(tx, manager.FleetID, routeID, service.Now()); err != nil {
+			return err
+		}
+		if original.Status != contract.RouteStatusAssigned {
+			return apperror.New(http.StatusConflict, "route_started", "route %s is %s and cannot be replaced", routeID, original.Status)
+		}
+		replacement, err = insertRoute(tx, manager, request, service.Now())
+		return err
+	})
+	if err != nil {
+		return contract.Route{}, err
+	}
+	if replacement.DriverID == original.DriverID {
+		service.announceAssignment(ctx, replacement, changedTitle)
+	} else {
+		service.announceCancellation(ctx, original)
+		service.announceAssignment(ctx, replacement, assignedTitle)
+	}
+	return replacement.toContract(manager.Location, nil), nil
 }
 
 // Cancel withdraws an unfinished route and tells its driver.
 func (service Service) Cancel(ctx context.Context, fleetID, routeID uuid.UUID) error {
-	db := service.DB.WithContext(ctx)
 	var route Route
-	if err := db.Take(&route, "fleet_id = ? AND id = ? AND cancelled_at IS NULL", fleetID, routeID).Error; err != nil {
-		return database.MapNotFound(err, "route", routeID)
+	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if route, err = cancelRoute(tx, fleetID, routeID, service.Now()); err != nil {
+			return err
+		}
+		if route.Status == contract.RouteStatusDone {
+			return apperror.New(http.StatusConflict, "route_done", "route %s is done and cannot be cancelled", routeID)
+		}
+		return nil
+	})
+	if err == nil {
+		service.announceCancellation(ctx, route)
 	}
-	update := db.Model(&route).Where("status <> 'done'").Update("cancelled_at", service.Now())
+	return err
+}
+
+func insertRoute(tx *gorm.DB, manager auth.Principal, request contract.RouteRequest, now time.Time) (Route, error) {
+	candidate, err := loadDraft(tx, manager, request, now)
+	if err != nil {
+		return Route{}, err
+	}
+	if openCount := len(candidate.openRoutes); openCount >= maximumOpenRouteCount {
+		return Route{}, apperror.New(http.StatusConflict, "too_many_routes", "driver %s has %d unfinished routes", request.DriverID, openCount)
+	}
+	if err := tx.Create(&candidate.route).Error; err != nil {
+		return Route{}, fmt.Errorf("create route: %w", err)
+	}
+	return candidate.route, nil
+}
+
+// cancelRoute returns the locked row, so that the caller can roll tx back if its status forbids the cancellation.
+func cancelRoute(tx *gorm.DB, fleetID, routeID uuid.UUID, now time.Time) (Route, error) {
+	var route Route
+	update := tx.Model(&route).Clauses(clause.Returning{}).
+		Where("fleet_id = ? AND id = ? AND cancelled_at IS NULL", fleetID, routeID).Update("cancelled_at", now)
 	if update.Error != nil {
-		return fmt.Errorf("cancel route %s: %w", routeID, update.Error)
+		return Route{}, fmt.Errorf("cancel route %s: %w", routeID, update.Error)
 	}
 	if update.RowsAffected == 0 {
-		return apperror.New(http.StatusConflict, "route_done", "route %s is done and cannot be cancelled", routeID)
+		return Route{}, apperror.NewNotFound("route", routeID)
 	}
-	service.publishChange(ctx, route)
-	notice := buildNotice(notification.Text{En: "Route canceled", Es: "Ruta cancelada"}, route)
-	notice.Screen = "Routes"
-	notification.Service{Dependencies: service.Dependencies}.SendToUsers(ctx, notice, route.DriverID)
-	return nil
+	return route, nil
 }
 
 func loadDraft(db *gorm.DB, manager auth.Principal, request contract.RouteRequest, now time.Time) (draft, error) {
@@ -108,20 +153,9 @@ func loadDraft(db *gorm.DB, manager auth.Principal, request contract.RouteReques
 	if err != nil {
 		return draft{}, err
 	}
-	if len(openRoutes) >= maximumOpenRouteCount {
-		return draft{}, apperror.New(http.StatusConflict, "too_many_routes", "driver %s has %d unfinished routes", driver.UserID, len(openRoutes))
-	}
 	route := Route{
 		ID: uuid.New(), FleetID: manager.FleetID, DriverID: driver.UserID, DriverName: driver.DisplayName,
 		Name: strings.TrimSpace(request.Name), StartsAt: request.StartsAt, Status: contract.RouteStatusAssigned, CreatedAt: now, Stops: stops,
 	}
 	return draft{route, driver, openRoutes}, nil
-}
-
-func (service Service) publishChange(ctx context.Context, route Route) {
-	service.Realtime.PublishChange(ctx, realtime.ToManagersAnd(route.FleetID, route.DriverID), "Routes")
-}
-
-func buildNotice(title notification.Text, route Route) notification.Notice {
-	return notification.Notice{Category: "work", Title: title, Body: notification.Text{En: route.Name, Es: route.Name}}
 }

@@ -13,7 +13,6 @@ import (
 	"dutyline/server/internal/database"
 	"dutyline/server/internal/datasync"
 	"dutyline/server/internal/logbook"
-	"dutyline/server/internal/notification"
 )
 
 // ListSyncHandlers returns the handlers of this feature's sync item kinds.
@@ -81,11 +80,4 @@ func (service Service) updateStatus(batch *datasync.Batch, route Route) error {
 		}
 	})
 	return nil
-}
-
-func (service Service) notifyCompletion(ctx context.Context, route Route, driverName string) {
-	notice := buildNotice(notification.Text{En: driverName + " finished a route", Es: driverName + " terminó una ruta"}, route)
-	notice.Screen, notice.Params = "RouteProgress", map[string]string{"routeId": route.ID.String()}
-	notice.SubjectID = &route.DriverID
-	notification.Service{Dependencies: service.Dependencies}.SendToManagers(ctx, notice, route.FleetID)
 }

@@ -503,6 +503,16 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/routes/${queryArg}`, method: "DELETE" }),
         invalidatesTags: ["Routes"],
       }),
+      replaceRoute: build.mutation<ReplaceRouteApiResponse, ReplaceRouteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/routes/${queryArg.routeId}/replacement`,
+            method: "POST",
+            body: queryArg.routeRequest,
+          }),
+          invalidatesTags: ["Routes"],
+        },
+      ),
       previewRoute: build.mutation<PreviewRouteApiResponse, PreviewRouteApiArg>(
         {
           query: (queryArg) => ({
@@ -1068,6 +1078,11 @@ export type GetRouteApiResponse = /** status 200 The route */ Route;
 export type GetRouteApiArg = Id;
 export type CancelRouteApiResponse = unknown;
 export type CancelRouteApiArg = Id;
+export type ReplaceRouteApiResponse = /** status 200 The replacement */ Route;
+export type ReplaceRouteApiArg = {
+  routeId: Id;
+  routeRequest: RouteRequest;
+};
 export type PreviewRouteApiResponse =
   /** status 200 The schedule */ RouteSchedule;
 export type PreviewRouteApiArg = RouteRequest;
@@ -2375,6 +2390,7 @@ export const {
   useAssignRouteMutation,
   useGetRouteQuery,
   useCancelRouteMutation,
+  useReplaceRouteMutation,
   usePreviewRouteMutation,
   useShortenStopOrderMutation,
   useListSavedStopsQuery,

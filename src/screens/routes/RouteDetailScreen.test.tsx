@@ -33,3 +33,12 @@ test('the coordinates are shown when no maps app opens', async () => {
 
   expect(screen.getByText('No maps app opened. The stop is at 36.1, -96.')).toBeOnTheScreen();
 });
+
+test('a double tap on Mark arrived marks one stop', async () => {
+  await openRoute(await signInWithRoute());
+
+  await pressButton('Mark arrived');
+  await pressButton('Mark arrived');
+
+  expect(screen.getByText(/^1 of 2 stops/)).toBeOnTheScreen();
+});

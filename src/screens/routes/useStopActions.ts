@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Route, RouteStop } from '../../api/generated/endpoints';
 import { useConfirm } from '../../components/ConfirmProvider';
@@ -10,7 +11,11 @@ import type { LocalValueKey } from '../../services/LocalValues';
 
 const HAS_SEEN_TRUCK_WARNING: LocalValueKey<boolean> = { name: 'hasSeenTruckWarning' };
 
+/** After an arrival the same button applies to the next stop, which a double tap would also mark. */
+const ARRIVAL_COOLDOWN_MS = 1000;
+
 export type StopActions = {
+  isArrivalDisabled: boolean;
   /** Starts the route if it is only assigned, and opens the phone's maps app. */
   navigateToStop(stop: RouteStop): void;
   markArrival(stop: RouteStop): void;
@@ -23,6 +28,14 @@ export function useStopActions(route: Route): StopActions {
   const confirm = useConfirm();
   const showToast = useToast();
   const action = useAction();
+  const [isArrivalDisabled, setIsArrivalDisabled] = useState(false);
+  useEffect(() => {
+    if (!isArrivalDisabled) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIsArrivalDisabled(false), ARRIVAL_COOLDOWN_MS);
+    return () => clearTimeout(timer);
+  }, [isArrivalDisabled]);
 
   const confirmTruckWarningOnce = async (): Promise<boolean> => {
     if (localValues.get(HAS_SEEN_TRUCK_WARNING)) {
@@ -57,8 +70,12 @@ export function useStopActions(route: Route): StopActions {
     outbox.enqueue('stopArrival', { routeId: route.id, sequence, arrived });
 
   return {
+    isArrivalDisabled,
     navigateToStop: stop => action.run(() => openMapsApp(stop)),
-    markArrival: stop => action.run(() => saveArrival(stop, true), t('routes.arrivalSaved')),
+    markArrival(stop) {
+      setIsArrivalDisabled(true);
+      action.run(() => saveArrival(stop, true), t('routes.arrivalSaved'));
+    },
     undoArrival: stop => action.run(() => saveArrival(stop, false), t('routes.arrivalUndone')),
   };
 }

@@ -1,18 +1,20 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  useAssignRouteMutation,
   usePreviewRouteMutation,
+  useReplaceRouteMutation,
   type RouteRequest,
   type RouteSchedule,
-  type StopRequest,
 } from '../../../api/generated/endpoints';
 import { fieldRules } from '../../../api/generated/fieldRules';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { DriverPickerField } from '../../../components/form/DriverPickerField';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
+import { useToast } from '../../../components/ToastProvider';
 import { toTimestamp, toUnixSeconds } from '../../../domain/time';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useRuntime } from '../../../hooks/useServices';
@@ -20,19 +22,27 @@ import { useSubmit } from '../../../hooks/useSubmit';
 import { ReviewSheet } from './components/ReviewSheet';
 import { StopsField } from './components/StopsField';
 
-export type RouteBuilderParams = { driverId?: string; name?: string; stops?: StopRequest[] };
+export type RouteBuilderParams = Partial<RouteRequest> & {
+  /** The route to edit. Saving replaces it with one that has a new ID. */
+  editedRouteId?: string;
+};
 
 export function RouteBuilderScreen({
   route: { params },
 }: StaticScreenProps<RouteBuilderParams>): ReactNode {
+  const { editedRouteId } = params;
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
   const { clock } = useRuntime();
   const [previewRoute] = usePreviewRouteMutation();
+  const [assignRoute] = useAssignRouteMutation();
+  const [replaceRoute] = useReplaceRouteMutation();
   const [preview, setPreview] = useState<{ request: RouteRequest; schedule: RouteSchedule }>();
   const [defaultValues] = useState<RouteRequest>(() => ({
     name: params.name ?? '',
     driverId: params.driverId ?? '',
-    startsAt: toTimestamp(clock.getNow()),
+    startsAt: params.startsAt ?? toTimestamp(clock.getNow()),
     stops: params.stops ?? [],
   }));
   const form = useForm<RouteRequest>({ defaultValues });
@@ -48,9 +58,26 @@ export function RouteBuilderScreen({
   const submission = useSubmit(form, async request =>
     setPreview({ request, schedule: await previewRoute(request).unwrap() }),
   );
+
+  const saveRoute = async (routeRequest: RouteRequest): Promise<void> => {
+    const { id } = await (
+      editedRouteId
+        ? replaceRoute({ routeId: editedRouteId, routeRequest })
+        : assignRoute(routeRequest)
+    ).unwrap();
+    showToast({
+      tone: 'success',
+      message: t(editedRouteId ? 'common.saved' : 'routes.review.assigned'),
+    });
+    setPreview(undefined);
+    leaveScreen();
+    if (editedRouteId) {
+      navigation.navigate('RouteProgress', { routeId: id });
+    }
+  };
   return (
     <FormScreen
-      title={t('routes.builder.title')}
+      title={t(editedRouteId ? 'routes.edit' : 'routes.builder.title')}
       submitLabel={t('routes.builder.review')}
       submission={submission}
     >
@@ -79,7 +106,12 @@ export function RouteBuilderScreen({
         errorText={stops.fieldState.error && t('routes.builder.stopsRequired')}
       />
       {preview && (
-        <ReviewSheet {...preview} onClose={() => setPreview(undefined)} onAssigned={leaveScreen} />
+        <ReviewSheet
+          {...preview}
+          saveLabel={t(editedRouteId ? 'routes.review.saveChanges' : 'routes.review.assign')}
+          onSave={saveRoute}
+          onClose={() => setPreview(undefined)}
+        />
       )}
     </FormScreen>
   );

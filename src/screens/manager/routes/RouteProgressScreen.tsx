@@ -10,6 +10,7 @@ import {
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { StackHeader } from '../../../components/Headers';
+import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { QueryView } from '../../../components/QueryView';
 import { RouteOverview } from '../../../components/routes/RouteOverview';
@@ -23,6 +24,20 @@ import { useAccount } from '../../../hooks/useServices';
 
 /** Arrivals come over the socket. ETAs also change with time and position, which send no event. */
 const ETA_REFRESH_INTERVAL_MS = 60_000;
+
+function EditButton({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, name, driverId, startsAt, stops } = route;
+  const params = { editedRouteId: id, name, driverId, startsAt, stops: stops.map(toStopRequest) };
+  return (
+    <IconButton
+      icon="create-outline"
+      accessibilityLabel={t('routes.edit')}
+      onPress={() => navigation.navigate('RouteBuilder', params)}
+    />
+  );
+}
 
 function RouteButtons({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
@@ -82,6 +97,7 @@ export function RouteProgressScreen({
     <StackHeader
       title={route?.name ?? t('routes.route')}
       subtitle={route && joinDetails(route.driverName, format.dateTime(route.startsAt))}
+      action={route?.status === 'assigned' && <EditButton route={route} />}
     />
   );
   return (

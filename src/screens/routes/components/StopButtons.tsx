@@ -9,9 +9,9 @@ type Props = { stop: RouteStop; actions: StopActions; onBeforeAction?(): void };
 
 export function StopButtons({ stop, actions, onBeforeAction }: Props): ReactNode {
   const { t } = useTranslation();
-  const runAction = (name: keyof StopActions): void => {
+  const runAction = (action: (stop: RouteStop) => void): void => {
     onBeforeAction?.();
-    actions[name](stop);
+    action(stop);
   };
   const arrivalAction = stop.arrivedAt ? 'undoArrival' : 'markArrival';
   return (
@@ -20,13 +20,14 @@ export function StopButtons({ stop, actions, onBeforeAction }: Props): ReactNode
         fill
         variant="secondary"
         label={t(`routes.${arrivalAction}`)}
-        onPress={() => runAction(arrivalAction)}
+        isDisabled={actions.isArrivalDisabled}
+        onPress={() => runAction(actions[arrivalAction])}
       />
       <Button
         fill
         icon="navigate"
         label={t('routes.navigate')}
-        onPress={() => runAction('navigateToStop')}
+        onPress={() => runAction(actions.navigateToStop)}
       />
     </Row>
   );

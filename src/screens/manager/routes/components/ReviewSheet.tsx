@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  useAssignRouteMutation,
   useListUsersQuery,
   type RouteRequest,
   type RouteSchedule,
@@ -20,27 +19,21 @@ const NO_REST_APPEARANCE = { icon: 'checkmark-circle', tone: 'success' } as cons
 type Props = {
   request: RouteRequest;
   schedule: RouteSchedule;
+  saveLabel: string;
+  onSave(request: RouteRequest): Promise<void>;
   onClose(): void;
-  onAssigned(): void;
 };
 
 /** The timeline that the chosen driver's hours give a route, before it is assigned. */
-export function ReviewSheet({ request, schedule, onClose, onAssigned }: Props): ReactNode {
+export function ReviewSheet({ request, schedule, saveLabel, onSave, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useAccount().fleet;
   const action = useAction();
-  const [assignRoute] = useAssignRouteMutation();
   const driverName = useListUsersQuery().data?.find(
     ({ id }) => id === request.driverId,
   )?.displayName;
   const stops = numberStops(request.stops);
   const restKind = findLongestRestKind(buildLegs(stops, schedule));
-  const handleAssign = async (): Promise<void> => {
-    if (await action.run(() => assignRoute(request).unwrap(), t('routes.review.assigned'))) {
-      onClose();
-      onAssigned();
-    }
-  };
   return (
     <Sheet title={request.name} onClose={onClose}>
       <Banner
@@ -50,9 +43,9 @@ export function ReviewSheet({ request, schedule, onClose, onAssigned }: Props): 
       />
       <RouteTimeline stops={stops} schedule={schedule} timezone={timezone} />
       <Button
-        label={t('routes.review.assign')}
+        label={saveLabel}
         isLoading={action.isRunning}
-        onPress={handleAssign}
+        onPress={() => action.run(() => onSave(request))}
       />
     </Sheet>
   );
