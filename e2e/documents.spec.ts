@@ -1,5 +1,6 @@
 import { callApi, createDriver, createManager } from './support/api';
-import { chooseFile, createFile, pickFile } from './support/media';
+import { interceptApi } from './support/capture';
+import { buildSampleFile, chooseFile, createFile, pickFile } from './support/media';
 import {
   expect,
   fillFields,
@@ -12,12 +13,21 @@ import {
   test,
 } from './support/phone';
 
-async function openDocumentForm(page, manager) {
+async function openDocuments(page, manager) {
   await openApp(page, manager);
   await openTab(page, 'Console');
   await openTab(page, 'Assign');
   await openTab(page, 'Documents');
+}
+
+async function openDocumentForm(page, manager) {
+  await openDocuments(page, manager);
   await pressButton(page, 'Add a document');
+}
+
+async function createPermit(page, manager) {
+  const fileId = await createFile(page, manager, 'pdf');
+  await callApi(manager, 'POST', '/documents', { title: 'Permit', fileId });
 }
 
 test('a shared document opens with no signal after a restart', async ({ page, secondPage }) => {
@@ -47,10 +57,7 @@ test('a shared document opens with no signal after a restart', async ({ page, se
 
 test('a document that was never opened says that it needs signal', async ({ page }) => {
   const manager = await createManager();
-  await callApi(manager, 'POST', '/documents', {
-    title: 'Permit',
-    fileId: await createFile(page, manager, 'pdf'),
-  });
+  await createPermit(page, manager);
   await openApp(page, await createDriver(manager));
   await pressButton(page, 'Documents');
   await expect(findText(page, 'Permit')).toBeVisible();
@@ -71,4 +78,28 @@ test('a file that only has the name of a PDF is refused', async ({ page }) => {
   });
 
   await expect(findText(page, 'Dutyline accepts JPEG, PNG, WebP, PDF, MP4 and MOV')).toBeVisible();
+});
+
+test("a deleted document leaves the driver's list", async ({ page, secondPage }) => {
+  const manager = await createManager();
+  await createPermit(page, manager);
+  await openApp(secondPage, await createDriver(manager));
+  await pressButton(secondPage, 'Documents');
+  await pressButton(secondPage, 'Download all');
+  await openDocuments(page, manager);
+
+  await pressButton(page, 'Delete Permit');
+  await pressButton(page, 'Delete');
+
+  await expect(findText(secondPage, 'No documents yet')).toBeVisible();
+});
+
+test('a form that is submitted during its upload says to wait', async ({ page }) => {
+  await openDocumentForm(page, await createManager());
+  await interceptApi(page, '/files?*', 'hold');
+  await chooseFile(page, await buildSampleFile(page, 'pdf'));
+
+  await pressButton(page, 'Share document');
+
+  await expect(findText(page, 'Wait for the upload to finish.')).toBeVisible();
 });

@@ -20,8 +20,7 @@ const QUESTION = {
   explanation: 'You can see it.',
 };
 
-/** Assigns a module to a new driver and opens it. Returns a function that fetches the progress on the server. */
-async function openLesson(page, manager, content) {
+async function assignModule(manager, content) {
   const driver = await createDriver(manager);
   const { id } = await callApi(manager, 'POST', '/training/modules', {
     title: 'Backing',
@@ -32,19 +31,30 @@ async function openLesson(page, manager, content) {
   await callApi(manager, 'POST', `/training/modules/${id}/assignments`, {
     driverIds: [driver.user.id],
   });
+  return { driver, moduleId: id };
+}
+
+/** Assigns a module to a new driver and opens it. Returns a function that fetches the progress on the server. */
+async function openLesson(page, manager, content) {
+  const { driver, moduleId } = await assignModule(manager, content);
   await openApp(page, driver);
   await pressButton(page, /^Training/);
   await pressButton(page, /^Backing/);
-  return async () => (await callApi(manager, 'GET', `/training/modules/${id}`)).results[0].progress;
+  return async () =>
+    (await callApi(manager, 'GET', `/training/modules/${moduleId}`)).results[0].progress;
+}
+
+async function openLibrary(page, manager) {
+  await openApp(page, manager);
+  await openTab(page, 'Console');
+  await openTab(page, 'Assign');
+  await openTab(page, 'Training');
 }
 
 test('a manager builds a module and assigns it to every driver', async ({ page }) => {
   const manager = await createManager();
   const [driver] = [await createDriver(manager), await createDriver(manager, 'Dev Okafor')];
-  await openApp(page, manager);
-  await openTab(page, 'Console');
-  await openTab(page, 'Assign');
-  await openTab(page, 'Training');
+  await openLibrary(page, manager);
   await pressButton(page, 'New module');
   await fillFields(page, { Title: 'Backing', Heading: 'Use a spotter', Text: 'Agree on signals.' });
   await pressButton(page, 'Add a card');
@@ -115,6 +125,56 @@ test('a module without a quiz is finished with no signal and passed on reconnect
   await setOnline(page, true);
 
   await expect.poll(fetchProgress).toHaveProperty('passedAt');
+});
+
+test("a driver's page shows their training, and opens a module's results", async ({ page }) => {
+  const manager = await createManager();
+  const { driver, moduleId } = await assignModule(manager, { quiz: [QUESTION] });
+  await callApi(driver, 'POST', `/training/modules/${moduleId}/attempts`, {
+    quizVersion: 1,
+    answerIndexes: [1],
+  });
+  await openApp(page, manager);
+  await openTab(page, 'Console');
+  await pressButton(page, /^Maya Reyes/);
+  await openTab(page, 'Work');
+
+  await pressButton(page, /^Backing, Passed .*100%$/);
+
+  await expect(page.getByRole('heading', { name: '1 of 1 passed' })).toBeVisible();
+});
+
+test("a withdrawn module leaves the driver's phone", async ({ page, secondPage }) => {
+  const manager = await createManager();
+  await openLesson(secondPage, manager, {});
+  await openLibrary(page, manager);
+  await pressButton(page, /^Backing/);
+
+  await pressButton(page, /^Maya Reyes/);
+  await pressButton(page, 'Withdraw');
+
+  await expect(findText(secondPage, 'This lesson is no longer assigned to you')).toBeVisible();
+});
+
+test('a quiz that is edited during an attempt starts again with its new questions', async ({
+  page,
+}) => {
+  const manager = await createManager();
+  const { driver, moduleId } = await assignModule(manager, { quiz: [QUESTION] });
+  await openApp(page, driver);
+  await pressButton(page, /^Training/);
+  await pressButton(page, /^Backing/);
+  await pressButton(page, 'Start quiz');
+  await chooseOption(page, 'Sight side');
+
+  await callApi(manager, 'PUT', `/training/modules/${moduleId}`, {
+    title: 'Backing',
+    cards: [TEXT_CARD],
+    quiz: [{ ...QUESTION, text: 'Which side is safer?' }],
+  });
+
+  await expect(findText(page, 'Which side is safer?')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Submit answers' })).toBeDisabled();
 });
 
 test('a video card plays to its end', async ({ page }) => {

@@ -2,9 +2,11 @@ package document_test
 
 import (
 	"net/http"
+	"net/url"
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
 	"dutyline/server/internal/contract"
@@ -77,4 +79,44 @@ func TestDocumentRefusesAnotherFleetsFileOrDriver(t *testing.T) {
 
 	assert.Equal(t, http.StatusNotFound, sendDocument(manager, otherManager.CreateFile(testutil.PDFContent), nil).Status)
 	assert.Equal(t, http.StatusNotFound, sendDocument(manager, manager.CreateFile(testutil.PDFContent), new(otherManager.CreateDriver().User.ID)).Status)
+}
+
+func createMaximumDocuments(manager testutil.Client) {
+	for range 200 {
+		createDocument(manager, nil)
+	}
+}
+
+func TestDocumentAboveTheFleetLimitIsRefused(t *testing.T) {
+	manager := testutil.NewServer(t).CreateManager()
+	createMaximumDocuments(manager)
+
+	response := sendDocument(manager, manager.CreateFile(testutil.PDFContent), nil)
+
+	assert.Equal(t, "too_many_documents", response.RequireError(http.StatusConflict).Code)
+}
+
+func TestDriverListsTheirOwnDocumentBesideAFullFleetList(t *testing.T) {
+	manager := testutil.NewServer(t).CreateManager()
+	createMaximumDocuments(manager)
+	driver := manager.CreateDriver()
+
+	createDocument(manager, &driver.User.ID)
+
+	assert.Len(t, listAssignedDocuments(driver), 201)
+}
+
+func TestManagersPagesContainEveryDocumentOnce(t *testing.T) {
+	manager := testutil.NewServer(t).CreateManager()
+	createMaximumDocuments(manager)
+
+	page := testutil.Decode[contract.DocumentPage](manager.Call(http.MethodGet, "/documents", nil))
+	documents := page.Items
+	for page.NextCursor != nil {
+		page = testutil.Decode[contract.DocumentPage](manager.Call(http.MethodGet, "/documents?cursor="+url.QueryEscape(*page.NextCursor), nil))
+		documents = append(documents, page.Items...)
+	}
+
+	assert.Len(t, documents, 200)
+	assert.Empty(t, lo.FindDuplicatesBy(documents, func(document contract.FleetDocument) uuid.UUID { return document.ID }))
 }
