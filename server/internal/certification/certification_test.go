@@ -13,10 +13,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dutyline/server/internal/apiclient"
-	"dutyline/server/internal/auth"
 	"dutyline/server/internal/certification"
 	"dutyline/server/internal/contract"
 	"dutyline/server/internal/datasync"
+	"dutyline/server/internal/logbook"
 	"dutyline/server/internal/testutil"
 )
 
@@ -53,12 +53,12 @@ func createDriverWithSignedYesterday(t *testing.T) (testutil.Client, apiclient.S
 
 func countUnsignedDays(t *testing.T, drivers ...testutil.Client) []int {
 	server := drivers[0].Server
-	principals := lo.Map(drivers, func(driver testutil.Client, _ int) auth.Principal {
-		principal, err := auth.LoadPrincipal(server.DB, driver.User.ID)
-		require.NoError(t, err)
-		return principal
-	})
-	counts, err := certification.CountUnsignedDays(server.DB, principals, server.Now())
+	location, err := time.LoadLocation(drivers[0].Fleet.Timezone)
+	require.NoError(t, err)
+	driverIDs := lo.Map(drivers, func(driver testutil.Client, _ int) uuid.UUID { return driver.User.ID })
+	histories, err := logbook.LoadHistories(server.DB, driverIDs, logbook.GetHistoryStart(server.Now(), location))
+	require.NoError(t, err)
+	counts, err := certification.CountUnsignedDays(server.DB, histories, server.Now(), location)
 	require.NoError(t, err)
 	return lo.Map(drivers, func(driver testutil.Client, _ int) int { return counts[driver.User.ID] })
 }

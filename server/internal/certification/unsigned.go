@@ -8,7 +8,6 @@ import (
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
-	"dutyline/server/internal/auth"
 	"dutyline/server/internal/hos"
 	"dutyline/server/internal/logbook"
 )
@@ -16,59 +15,26 @@ import (
 // pastDayCount is the number of days before today that a driver must be able to show (49 CFR 395.8(k)).
 const pastDayCount = 7
 
-type eventRow struct {
-	DriverID, ID uuid.UUID
-	StartAt      time.Time
-	EndAt        *time.Time
-}
-
 type datedRow struct {
 	DriverID, ID uuid.UUID
 	Kind, Date   string
 	EventIDs     []uuid.UUID `gorm:"column:event_ids;serializer:json"`
 }
 
-// CountUnsignedDays returns, for each driver, how many of the 7 log days before now have a record
-// and no certification that holds. It runs two queries.
-func CountUnsignedDays(db *gorm.DB, drivers []auth.Principal, now time.Time) (map[uuid.UUID]int, error) {
-	counts := make(map[uuid.UUID]int, len(drivers))
-	if len(drivers) == 0 {
-		return counts, nil
-	}
-	driverIDs := lo.Map(drivers, func(driver auth.Principal, _ int) uuid.UUID { return driver.UserID })
-	// Two further days cover the first log day in every time zone.
-	since := now.UTC().AddDate(0, 0, -pastDayCount-2)
-	eventsByDriver, err := loadEventRows(db, driverIDs, since)
+// CountUnsignedDays returns, for each driver in histories, how many of the 7 log days before now
+// have a record and no certification that holds. histories must cover those days.
+func CountUnsignedDays(db *gorm.DB, histories map[uuid.UUID][]logbook.HistoryEvent, now time.Time, location *time.Location) (map[uuid.UUID]int, error) {
+	rowsByDriver, err := loadDatedRows(db, lo.Keys(histories), hos.FormatLogDate(hos.GetDayStart(now, location, -pastDayCount), location))
 	if err != nil {
 		return nil, err
 	}
-	rowsByDriver, err := loadDatedRows(db, driverIDs, since.Format(time.DateOnly))
-	if err != nil {
-		return nil, err
-	}
-	for _, driver := range drivers {
-		counts[driver.UserID] = lo.CountBy(lo.RangeFrom(-pastDayCount, pastDayCount), func(dayOffset int) bool {
-			start, end := hos.GetDayStart(now, driver.Location, dayOffset), hos.GetDayStart(now, driver.Location, dayOffset+1)
-			eventIDs := listDayEventIDs(eventsByDriver[driver.UserID], start, end)
-			return len(eventIDs) > 0 && !isCertified(hos.FormatLogDate(start, driver.Location), eventIDs, rowsByDriver[driver.UserID])
+	return lo.MapValues(histories, func(events []logbook.HistoryEvent, driverID uuid.UUID) int {
+		return lo.CountBy(lo.RangeFrom(-pastDayCount, pastDayCount), func(dayOffset int) bool {
+			start, end := hos.GetDayStart(now, location, dayOffset), hos.GetDayStart(now, location, dayOffset+1)
+			eventIDs := listDayEventIDs(events, start, end)
+			return len(eventIDs) > 0 && !isCertified(hos.FormatLogDate(start, location), eventIDs, rowsByDriver[driverID])
 		})
-	}
-	return counts, nil
-}
-
-// loadEventRows returns the events that affect each driver's log from since onward, ordered by start.
-func loadEventRows(db *gorm.DB, driverIDs []uuid.UUID, since time.Time) (map[uuid.UUID][]eventRow, error) {
-	var rows []eventRow
-	err := db.Raw(`
-		SELECT events.driver_id, events.id, start_at, end_at
-		FROM users, LATERAL (`+logbook.BuildEventsSinceSQL("users.id")+`) events
-		WHERE users.id IN @drivers
-		ORDER BY start_at, events.id`,
-		map[string]any{"drivers": driverIDs, "since": since}).Scan(&rows).Error
-	if err != nil {
-		return nil, fmt.Errorf("load duty events since %s: %w", since, err)
-	}
-	return lo.GroupBy(rows, func(row eventRow) uuid.UUID { return row.DriverID }), nil
+	}), nil
 }
 
 func loadDatedRows(db *gorm.DB, driverIDs []uuid.UUID, firstDate string) (map[uuid.UUID][]datedRow, error) {
@@ -85,13 +51,13 @@ func loadDatedRows(db *gorm.DB, driverIDs []uuid.UUID, firstDate string) (map[uu
 
 // listDayEventIDs returns the status change in force at start, and the status changes and edits before end.
 // It mirrors listDayEvents in src/domain/logbook/logRecords.ts.
-func listDayEventIDs(events []eventRow, start, end time.Time) []uuid.UUID {
+func listDayEventIDs(events []logbook.HistoryEvent, start, end time.Time) []uuid.UUID {
 	var previousChangeIDs, eventIDs []uuid.UUID
 	for _, event := range events {
 		switch {
-		case event.EndAt == nil && event.StartAt.Before(start):
-			previousChangeIDs = []uuid.UUID{event.ID}
-		case event.StartAt.Before(end) && (event.EndAt == nil || event.EndAt.Unix() > start.Unix()):
+		case event.End == nil && event.Start.Before(start):
+			previousChangeIDs = append(previousChangeIDs[:0], event.ID)
+		case event.Start.Before(end) && (event.End == nil || event.End.Unix() > start.Unix()):
 			eventIDs = append(eventIDs, event.ID)
 		}
 	}

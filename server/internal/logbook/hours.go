@@ -18,9 +18,10 @@ func LoadHoursInput(db *gorm.DB, driver auth.Principal, since, now time.Time) (h
 	return buildInput(driver, current.events, current.PriorHours, since, now), err
 }
 
-// BuildHoursInput is LoadHoursInput for rows that are already loaded.
-func BuildHoursInput(driver auth.Principal, events []DutyEvent, priorHours contract.PriorHours, since, now time.Time) hos.Input {
-	return buildInput(driver, convertToTimelineEvents(events), priorHours, since, now)
+// BuildHoursInput is LoadHoursInput for events from LoadHistories.
+func BuildHoursInput(driver auth.Principal, events []HistoryEvent, priorHours contract.PriorHours, since, now time.Time) hos.Input {
+	timelineEvents := lo.Map(events, func(event HistoryEvent, _ int) hos.Event { return event.Event })
+	return buildInput(driver, timelineEvents, priorHours, since, now)
 }
 
 func convertToTimelineEvents(events []DutyEvent) []hos.Event {

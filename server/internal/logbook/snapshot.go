@@ -1,7 +1,6 @@
 package logbook
 
 import (
-	"encoding/binary"
 	"encoding/json"
 	"fmt"
 	"slices"
@@ -35,8 +34,6 @@ type vehicleState struct {
 	OutOfService bool
 }
 
-// snapshotSQL returns the history as fixed-width binary records in one value,
-// because a result row for each event costs more than the rest of a sync.
 var snapshotSQL = `SELECT
 	json_build_object(
 		'Version', (SELECT version FROM sync_states WHERE user_id = @driver),
@@ -46,16 +43,7 @@ var snapshotSQL = `SELECT
 		'CheckDueAt', (SELECT due_at FROM violation_checks WHERE driver_id = @driver),
 		'Vehicles', (SELECT json_object_agg(id, json_build_object('UnitNo', unit_no, 'OutOfService', out_of_service))
 			FROM vehicles WHERE fleet_id = @fleet AND id = ANY(CAST(@vehicleIDs AS uuid[])))),
-	(SELECT string_agg(uuid_send(id) || timestamptz_send(start_at) || timestamptz_send(coalesce(end_at, start_at))
-		|| timestamptz_send(occurred_at) || textsend(left(status || ' ', 2)), '') FROM (` + eventsSinceSQL + `) AS events)`
-
-// packedEventSize is a UUID, three timestamps and the first two characters of the status.
-const packedEventSize = 16 + 3*8 + 2
-
-var statusesByPrefix = map[string]hos.Status{"OF": hos.OffDuty, "SB": hos.Sleeper, "D ": hos.Driving, "ON": hos.OnDuty}
-
-// postgresEpoch is the origin of PostgreSQL's binary timestamps, in Unix microseconds.
-var postgresEpoch = time.Date(2000, time.January, 1, 0, 0, 0, 0, time.UTC).UnixMicro()
+	` + buildPackedEventsSQL("@driver")
 
 func loadSnapshot(db *gorm.DB, driver auth.Principal, since time.Time, incoming []DutyEvent) (snapshot, error) {
 	var current snapshot
@@ -72,20 +60,9 @@ func loadSnapshot(db *gorm.DB, driver auth.Principal, since time.Time, incoming 
 	}
 	current.events = make([]hos.Event, 0, len(packedEvents)/packedEventSize+len(incoming))
 	for packed := range slices.Chunk(packedEvents, packedEventSize) {
-		current.events = append(current.events, unpackEvent(packed))
+		current.events = append(current.events, unpackEvent(packed).Event)
 	}
 	return current, json.Unmarshal(state, &current)
-}
-
-func unpackEvent(packed []byte) hos.Event {
-	readTime := func(offset int) time.Time {
-		return time.UnixMicro(postgresEpoch + int64(binary.BigEndian.Uint64(packed[offset:])))
-	}
-	event := hos.Event{ID: [16]byte(packed), Start: readTime(16), OccurredAt: readTime(32), Status: statusesByPrefix[string(packed[40:])]}
-	if end := readTime(24); end.After(event.Start) {
-		event.End = new(end)
-	}
-	return event
 }
 
 // formatUUIDArray returns a PostgreSQL array literal, because GORM expands a slice into a parameter list.

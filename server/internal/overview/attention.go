@@ -79,8 +79,8 @@ func listDrivingEditItems(drivers []driverRecords, now time.Time) []contract.Att
 	var items []contract.AttentionItem
 	for _, driver := range drivers {
 		location := driver.principal.Location
-		dates := lo.FilterMap(listEditsOverRecordedDriving(driver.events), func(edit logbook.DutyEvent, _ int) (string, bool) {
-			return hos.FormatLogDate(edit.StartAt, location), !edit.OccurredAt.Before(getReviewStart(now, location))
+		dates := lo.FilterMap(listEditsOverRecordedDriving(driver.events), func(edit logbook.HistoryEvent, _ int) (string, bool) {
+			return hos.FormatLogDate(edit.Start, location), !edit.OccurredAt.Before(getReviewStart(now, location))
 		})
 		for _, date := range lo.Uniq(dates) {
 			items = append(items, contract.AttentionItem{
@@ -94,14 +94,14 @@ func listDrivingEditItems(drivers []driverRecords, now time.Time) []contract.Att
 
 // listEditsOverRecordedDriving returns the edits to another status that overlap Driving that GPS started.
 // events is in order of start.
-func listEditsOverRecordedDriving(events []logbook.DutyEvent) []logbook.DutyEvent {
-	edits, changes := lo.FilterReject(events, func(event logbook.DutyEvent, _ int) bool { return event.EndAt != nil })
-	return lo.Filter(edits, func(edit logbook.DutyEvent, _ int) bool {
+func listEditsOverRecordedDriving(events []logbook.HistoryEvent) []logbook.HistoryEvent {
+	edits, changes := lo.FilterReject(events, func(event logbook.HistoryEvent, _ int) bool { return event.End != nil })
+	return lo.Filter(edits, func(edit logbook.HistoryEvent, _ int) bool {
 		for index, change := range changes {
-			isRecordedDriving := change.Status == contract.DutyStatusD && change.Origin == contract.DutyOriginAuto
-			endsAfterEditStart := index == len(changes)-1 || changes[index+1].StartAt.After(edit.StartAt)
-			if isRecordedDriving && endsAfterEditStart && change.StartAt.Before(*edit.EndAt) {
-				return edit.Status != contract.DutyStatusD
+			isRecordedDriving := change.Status == hos.Driving && change.IsAutomatic
+			endsAfterEditStart := index == len(changes)-1 || changes[index+1].Start.After(edit.Start)
+			if isRecordedDriving && endsAfterEditStart && change.Start.Before(*edit.End) {
+				return edit.Status != hos.Driving
 			}
 		}
 		return false

@@ -26,7 +26,7 @@ type driverRow struct {
 type driverRecords struct {
 	driverRow
 	principal        auth.Principal
-	events           []logbook.DutyEvent
+	events           []logbook.HistoryEvent
 	unsignedDayCount int
 }
 
@@ -42,35 +42,26 @@ const driversQuery = `
 	WHERE users.fleet_id = @fleet AND users.role = 'driver' AND users.deactivated_at IS NULL
 	ORDER BY lower(users.display_name), users.id`
 
-var eventsQuery = `
-	SELECT events.driver_id, events.id, status, origin, start_at, end_at, occurred_at
-	FROM users, LATERAL (` + logbook.BuildEventsSinceSQL("users.id") + `) events
-	WHERE users.fleet_id = @fleet AND users.role = 'driver' AND users.deactivated_at IS NULL
-	ORDER BY start_at, events.id`
-
 // loadDrivers returns the active drivers of the manager's fleet by name, each with 14 log days of events in order of start.
 func loadDrivers(db *gorm.DB, manager auth.Principal, now time.Time) ([]driverRecords, error) {
-	arguments := map[string]any{"fleet": manager.FleetID, "since": logbook.GetHistoryStart(now, manager.Location)}
 	var rows []driverRow
-	if err := db.Raw(driversQuery, arguments).Find(&rows).Error; err != nil {
+	if err := db.Raw(driversQuery, map[string]any{"fleet": manager.FleetID}).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("load drivers of fleet %s: %w", manager.FleetID, err)
 	}
-	var events []logbook.DutyEvent
-	if err := db.Raw(eventsQuery, arguments).Find(&events).Error; err != nil {
-		return nil, fmt.Errorf("load duty events of fleet %s: %w", manager.FleetID, err)
-	}
-	principals := lo.Map(rows, func(row driverRow, _ int) auth.Principal {
-		return auth.Principal{
-			UserID: row.ID, FleetID: manager.FleetID, Role: contract.RoleDriver, DisplayName: row.DisplayName,
-			Timezone: manager.Timezone, CycleRule: manager.CycleRule, Location: manager.Location,
-		}
-	})
-	unsignedDayCounts, err := certification.CountUnsignedDays(db, principals, now)
+	driverIDs := lo.Map(rows, func(row driverRow, _ int) uuid.UUID { return row.ID })
+	histories, err := logbook.LoadHistories(db, driverIDs, logbook.GetHistoryStart(now, manager.Location))
 	if err != nil {
 		return nil, err
 	}
-	eventsByDriverID := lo.GroupBy(events, func(event logbook.DutyEvent) uuid.UUID { return event.DriverID })
-	return lo.Map(rows, func(row driverRow, index int) driverRecords {
-		return driverRecords{row, principals[index], eventsByDriverID[row.ID], unsignedDayCounts[row.ID]}
+	unsignedDayCounts, err := certification.CountUnsignedDays(db, histories, now, manager.Location)
+	if err != nil {
+		return nil, err
+	}
+	return lo.Map(rows, func(row driverRow, _ int) driverRecords {
+		principal := auth.Principal{
+			UserID: row.ID, FleetID: manager.FleetID, Role: contract.RoleDriver, DisplayName: row.DisplayName,
+			Timezone: manager.Timezone, CycleRule: manager.CycleRule, Location: manager.Location,
+		}
+		return driverRecords{row, principal, histories[row.ID], unsignedDayCounts[row.ID]}
 	}), nil
 }
