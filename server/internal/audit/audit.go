@@ -16,16 +16,12 @@ import (
 	"dutyline/server/internal/apperror"
 	"dutyline/server/internal/auth"
 	"dutyline/server/internal/contract"
-	"dutyline/server/internal/hos"
 	"dutyline/server/internal/logbook"
 	"dutyline/server/internal/platform"
 )
 
-const (
-	maximumDayCount = 366
-	// byteOrderMark makes Excel read the file as UTF-8.
-	byteOrderMark = "\uFEFF"
-)
+// byteOrderMark makes Excel read the file as UTF-8.
+const byteOrderMark = "\uFEFF"
 
 // Service implements the audit operations.
 type Service struct {
@@ -61,7 +57,7 @@ type Export struct {
 
 // PrepareExport checks parameters, so that every refusal precedes the first byte of the response.
 func (service Service) PrepareExport(ctx context.Context, manager auth.Principal, parameters contract.ExportAuditRecordsParams) (Export, error) {
-	days, err := parsePeriod(parameters.From, parameters.To, manager.Location)
+	start, end, err := logbook.ParseLogDateRange(parameters.From, parameters.To, manager.Location)
 	if err != nil {
 		return Export{}, err
 	}
@@ -81,7 +77,7 @@ func (service Service) PrepareExport(ctx context.Context, manager auth.Principal
 	}
 	selected := datasets[parameters.Dataset]
 	fileName := fmt.Sprintf("%s-%s-to-%s.csv", selected.fileName, parameters.From, parameters.To)
-	return Export{FileName: fileName, db: service.DB, dataset: selected, drivers: drivers, days: days}, nil
+	return Export{FileName: fileName, db: service.DB, dataset: selected, drivers: drivers, days: period{start, end}}, nil
 }
 
 // WriteCSV holds one driver's rows in memory at a time, and holds no database connection while it waits for output.
@@ -110,28 +106,9 @@ func (export Export) WriteCSV(ctx context.Context, output io.Writer) error {
 	return writer.Error()
 }
 
-func parsePeriod(from, to string, location *time.Location) (period, error) {
-	start, err := logbook.ParseLogDate("from", from, location)
-	if err != nil {
-		return period{}, err
-	}
-	lastDay, err := logbook.ParseLogDate("to", to, location)
-	if err != nil {
-		return period{}, err
-	}
-	if lastDay.Before(start) {
-		return period{}, apperror.NewInvalidField("to", "minimum", "to %s is before from %s", to, from)
-	}
-	end := hos.GetDayStart(lastDay, location, 1)
-	if end.After(hos.GetDayStart(start, location, maximumDayCount)) {
-		return period{}, apperror.NewInvalidField("to", "maximum", "the range from %s to %s exceeds %d days", from, to, maximumDayCount)
-	}
-	return period{start, end}, nil
-}
-
 func (days period) buildQueryArguments(driver account.User) map[string]any {
 	return map[string]any{
-		"driver": driver.ID, "start": days.start, "end": days.end,
+		"driver": driver.ID, "since": days.start, "until": days.end,
 		"startDate": days.start.Format(time.DateOnly), "endDate": days.end.Format(time.DateOnly),
 	}
 }

@@ -96,6 +96,15 @@ func TestDutyEventsCoverThePeriodInFleetTime(t *testing.T) {
 	}, readColumns(t, response, "Status", "Start", "End", "Time zone"))
 }
 
+func TestAStatusThatEndsAsThePeriodStartsIsLeftOut(t *testing.T) {
+	manager, driver := createFleet(t)
+	midnightOffset := time.Date(2026, time.June, 10, 5, 0, 0, 0, time.UTC).Sub(testutil.StartTime)
+
+	driver.RequireSync(driver.BuildStatusChange(contract.DutyStatusSB, midnightOffset-time.Hour), driver.BuildStatusChange(contract.DutyStatusON, midnightOffset))
+
+	assert.Equal(t, [][]string{{"On Duty"}}, readColumns(t, requestExport(manager, "dutyEvents", todayQuery), "Status"))
+}
+
 func TestCorrectionsFollowTheOriginalEvent(t *testing.T) {
 	manager, driver := createFleet(t)
 	original := driver.BuildStatusChange(contract.DutyStatusON, -2*time.Hour)

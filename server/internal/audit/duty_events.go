@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"dutyline/server/internal/account"
+	"dutyline/server/internal/logbook"
 )
 
 var dutyEventHeader = []string{
@@ -33,19 +34,17 @@ type dutyEventRow struct {
 
 // dutyEventsQuery selects the status changes and edits that overlap the period, and the later
 // corrections of their notes. A status change ends where the next one starts.
-const dutyEventsQuery = `
-	WITH events AS (
-		SELECT * FROM duty_events WHERE driver_id = @driver AND start_at >= @start AND start_at < @end
-		UNION (SELECT * FROM duty_events WHERE driver_id = @driver AND start_at <= @start AND end_at IS NULL
-			ORDER BY start_at DESC, id DESC LIMIT 1)
-		UNION SELECT * FROM duty_events WHERE driver_id = @driver AND start_at < @start AND end_at > @start
-	)
+var dutyEventsQuery = `
+	WITH candidates AS (
+		SELECT *, coalesce(end_at, (SELECT later.start_at FROM duty_events later
+			WHERE later.driver_id = @driver AND later.end_at IS NULL AND later.start_at >= history.start_at
+				AND (later.start_at, later.id) > (history.start_at, history.id)
+			ORDER BY later.start_at LIMIT 1)) AS effective_end_at
+		FROM (` + logbook.BuildEventsSinceSQL("@driver") + `) history WHERE start_at < @until
+	), events AS (SELECT * FROM candidates WHERE start_at >= @since OR effective_end_at IS DISTINCT FROM @since)
 	SELECT CASE WHEN end_at IS NULL THEN 'Status change' ELSE 'Edit' END AS record,
 		events.id, start_at, occurred_at, status, special_category, origin, unit_no, location_name, note, edit_reason, lat, lon,
-		coalesce(end_at, (SELECT later.start_at FROM duty_events later
-			WHERE later.driver_id = @driver AND later.end_at IS NULL AND later.start_at >= events.start_at
-				AND (later.start_at, later.id) > (events.start_at, events.id)
-			ORDER BY later.start_at LIMIT 1)) AS end_at
+		effective_end_at AS end_at
 	FROM events LEFT JOIN vehicles ON vehicles.id = vehicle_id
 	UNION ALL
 	SELECT 'Note correction', events.id, start_at, notes.occurred_at, status, NULL, 'edit', NULL,

@@ -47,7 +47,7 @@ const dvirsQuery = `
 	JOIN vehicles ON vehicles.id = dvirs.vehicle_id
 	LEFT JOIN defects ON dvir_id = dvirs.id
 	LEFT JOIN users resolvers ON resolvers.id = resolved_by
-	WHERE driver_id = @driver AND signed_at >= @start AND signed_at < @end
+	WHERE driver_id = @driver AND signed_at >= @since AND signed_at < @until
 	ORDER BY signed_at, dvirs.id, code`
 
 func loadDvirRows(db *gorm.DB, driver account.User, days period) ([][]string, error) {

@@ -4,22 +4,17 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"dutyline/server/internal/account"
-	"dutyline/server/internal/apperror"
 	"dutyline/server/internal/auth"
 	"dutyline/server/internal/contract"
 	"dutyline/server/internal/datasync"
-	"dutyline/server/internal/hos"
 	"dutyline/server/internal/logbook"
 )
-
-const maximumRangeDays = 366
 
 // GetDriverLog returns the records from which the app builds the log days in dates.
 func (service Service) GetDriverLog(ctx context.Context, caller auth.Principal, driverID uuid.UUID, dates contract.GetDriverLogParams) (contract.DriverLog, error) {
@@ -28,7 +23,7 @@ func (service Service) GetDriverLog(ctx context.Context, caller auth.Principal, 
 	if err != nil {
 		return contract.DriverLog{}, err
 	}
-	start, end, err := parseRange(dates, driver.Location)
+	start, end, err := logbook.ParseLogDateRange(dates.From, dates.To, driver.Location)
 	if err != nil {
 		return contract.DriverLog{}, err
 	}
@@ -46,25 +41,6 @@ func (service Service) GetDriverLog(ctx context.Context, caller auth.Principal, 
 	}
 	encodedItems, err := encodeItems(lo.UniqBy(append(items, datedItems...), func(item datasync.Item) uuid.UUID { return item.ID }))
 	return contract.DriverLog{Driver: user.ToContract(), Items: encodedItems}, err
-}
-
-func parseRange(dates contract.GetDriverLogParams, location *time.Location) (start, end time.Time, err error) {
-	start, err = logbook.ParseLogDate("from", dates.From, location)
-	if err != nil {
-		return start, end, err
-	}
-	lastDayStart, err := logbook.ParseLogDate("to", dates.To, location)
-	if err != nil {
-		return start, end, err
-	}
-	end = hos.GetDayStart(lastDayStart, location, 1)
-	switch {
-	case dates.To < dates.From:
-		err = apperror.NewInvalidField("to", "minimum", "to %s is before from %s", dates.To, dates.From)
-	case end.After(hos.GetDayStart(start, location, maximumRangeDays)):
-		err = apperror.NewInvalidField("to", "maximum", "the range from %s to %s exceeds %d days", dates.From, dates.To, maximumRangeDays)
-	}
-	return start, end, err
 }
 
 // loadDatedItems returns the records about the days in dates, whenever they were made,
