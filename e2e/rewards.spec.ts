@@ -10,7 +10,13 @@ import {
   setOnline,
   test,
 } from './support/phone';
-import { AFTERNOON_TIMEZONE, createAfternoonFleet, syncSixDayStreak } from './support/safety';
+import {
+  AFTERNOON_TIMEZONE,
+  createAfternoonFleet,
+  createKudos,
+  syncSixDayStreak,
+  waitForCachedData,
+} from './support/safety';
 
 test.use({ timezoneId: AFTERNOON_TIMEZONE });
 
@@ -90,4 +96,46 @@ test('the recap lets the driver leave the vehicle', async ({ page }) => {
   await expect
     .poll(async () => (await listServerItems(driver, 'vehicleSelection')).map(item => item.payload))
     .toContainEqual({});
+});
+
+test('Rewards opens with no signal before it was ever opened', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await createKudos(manager, driver, 'Smooth run through the ice.');
+  await openApp(page, driver);
+  await waitForCachedData(page, ['getRewards', 'listKudosPages']);
+  await setOnline(page, false);
+
+  await pressButton(page, 'Rewards');
+
+  await expect(page.getByRole('group', { name: 'Rank 1, You, 5 points' })).toBeVisible();
+  await expect(findText(page, 'Smooth run through the ice.')).toBeVisible();
+});
+
+test('the kudos feed shows the latest three until it is expanded', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  for (const loadNumber of [1, 2, 3, 4]) {
+    await createKudos(manager, driver, `Thanks for load ${loadNumber}`);
+  }
+  await openApp(page, driver);
+  await pressButton(page, 'Rewards');
+  await expect(findText(page, /^Thanks for load/)).toHaveCount(3);
+
+  await pressButton(page, 'Show all kudos');
+
+  await expect(findText(page, 'Thanks for load 1')).toBeVisible();
+});
+
+test('the recap opens by itself only once a day', async ({ page }) => {
+  const { driver } = await createAfternoonFleet();
+  await syncSixDayStreak(driver);
+  await openApp(page, driver);
+  await goOffDuty(page);
+  await pressButton(page, 'Done');
+  await chooseOption(page, 'On Duty');
+  await expect(page.getByRole('radio', { name: 'On Duty', checked: true })).toBeVisible();
+
+  await chooseOption(page, 'Off Duty');
+
+  await expect(page.getByRole('radio', { name: 'Off Duty', checked: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: "Today's recap" })).toBeHidden();
 });

@@ -64,3 +64,15 @@ export function createCoachingTask(manager, driver, details = {}) {
 export function fetchSafetySummary(driver) {
   return callApi(driver, 'GET', `/drivers/${driver.user.id}/safety`);
 }
+
+export function createKudos(manager, driver, text) {
+  return callApi(manager, 'POST', '/kudos', { id: randomUUID(), driverId: driver.user.id, text });
+}
+
+/** Waits until the app has stored a response of each endpoint. */
+export function waitForCachedData(page, endpointNames) {
+  return page.waitForFunction(names => {
+    const queries = Object.values(window.phone.runtime.store.getState().api.queries);
+    return names.every(name => queries.some(query => query.endpointName === name && query.data));
+  }, endpointNames);
+}

@@ -1,7 +1,7 @@
 import { api, type KudosPage } from './generated/endpoints';
 import { buildPageParams, CURSOR_PAGINATION } from './pagination';
 
-export const { useListKudosPagesInfiniteQuery } = api.injectEndpoints({
+export const rewardsApi = api.injectEndpoints({
   endpoints: build => ({
     listKudosPages: build.infiniteQuery<KudosPage, void, string>({
       infiniteQueryOptions: CURSOR_PAGINATION,
@@ -10,3 +10,5 @@ export const { useListKudosPagesInfiniteQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useListKudosPagesInfiniteQuery } = rewardsApi;

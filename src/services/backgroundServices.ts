@@ -2,6 +2,7 @@ import type { Role } from '../api/generated/endpoints';
 import { startHoursAlerts } from './hoursAlerts';
 import { startLocaleSync } from './localeSync';
 import { startSyncTriggers } from './outbox/startSyncTriggers';
+import { startRewardsCache } from './rewardsCache';
 import type { BackgroundService } from './types';
 import { startVehicleCache } from './vehicleCache';
 import { startTracking } from './tracking/startTracking';
@@ -22,6 +23,7 @@ export const BACKGROUND_SERVICES: Record<Role, BackgroundService[]> = {
     startLibraryCache,
     startRealtime,
     startWorkCache,
+    startRewardsCache,
     startRouteProgress,
   ],
   manager: [startSyncTriggers, startLocaleSync, startUploads, startRealtime],

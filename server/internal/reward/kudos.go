@@ -59,7 +59,7 @@ func (service Service) SendKudos(ctx context.Context, caller auth.Principal, req
 		return contract.Kudos{}, fmt.Errorf("store kudos %s: %w", request.ID, insertion.Error)
 	}
 	if insertion.RowsAffected > 0 {
-		service.Realtime.PublishChange(ctx, realtime.ToFleet(caller.FleetID), "Rewards")
+		service.Realtime.PublishChange(ctx, realtime.ToManagersAnd(caller.FleetID, request.DriverID), "Rewards")
 		notification.Service{Dependencies: service.Dependencies}.SendToUsers(ctx, notification.Notice{
 			Category: noticeCategory, SubjectID: &caller.UserID, Screen: "Rewards", Body: notification.Text{En: text, Es: text},
 			Title: notification.Text{En: "Kudos from " + caller.DisplayName, Es: "Felicitación de " + caller.DisplayName},

@@ -168,6 +168,5 @@ func (service Service) convertEvents(db *gorm.DB, events []Event, location *time
 }
 
 func (service Service) publishScoreChange(ctx context.Context, event Event) {
-	service.publishChange(ctx, event.FleetID, event.DriverID)
-	service.Realtime.PublishChange(ctx, realtime.ToFleet(event.FleetID), "Rewards")
+	service.Realtime.PublishChange(ctx, realtime.ToManagersAnd(event.FleetID, event.DriverID), "Safety", "Overview", "Rewards")
 }

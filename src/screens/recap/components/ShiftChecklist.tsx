@@ -49,7 +49,7 @@ export function ShiftChecklist({ today }: { today: LogDate }): ReactNode {
             icon="create-outline"
             tone="info"
             title={t('rewards.recap.certify', { date: format.logDate(unsignedDates[0]) })}
-            subtitle={t('rewards.recap.unsignedLogs', { count: unsignedDates.length })}
+            subtitle={t('drivers.unsignedLogs', { count: unsignedDates.length })}
             onPress={() => navigation.navigate('Certify', { date: unsignedDates[0] })}
           />
         )}
