@@ -7,6 +7,7 @@ import {
   createVehicle,
   syncItems,
 } from './support/api';
+import { pressByKey } from './support/capture';
 import {
   chooseOption,
   expect,
@@ -18,6 +19,7 @@ import {
   pressButton,
   test,
 } from './support/phone';
+import { createAfternoonFleet, createCoachingTask, getAfternoonDate } from './support/safety';
 
 async function createFleetWithDriver(status, minutesAgo, details = {}) {
   const manager = await createManager();
@@ -136,4 +138,36 @@ test('an export needs a driver', async ({ page }) => {
   await pressButton(page, 'Create and share');
 
   await expect(findText(page, 'Choose at least one driver.')).toBeVisible();
+});
+
+test("a driver's log shows a new status without a reload", async ({ page }) => {
+  const { manager, driver } = await createFleetWithDriver('ON', 5, { note: 'Pre-trip' });
+  await openDriverPage(page, manager);
+  await pressByKey(page, 'logbook.manager.showEvents');
+  await expect(findText(page, /Pre-trip/)).toBeVisible();
+
+  await syncItems(driver, [buildStatusChange(driver, 'SB', 0, { note: 'Waiting at the dock' })]);
+
+  await expect(findText(page, /Waiting at the dock/)).toBeVisible({ timeout: 25_000 });
+});
+
+test('overdue coaching on Today opens the page that shows it', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await createCoachingTask(manager, driver);
+  // The server refuses a due date in the past, and its clock cannot be moved from here.
+  await page.route('**/api/fleet/today', async route => {
+    const today = await (await route.fetch()).json();
+    const item = {
+      kind: 'overdueCoaching',
+      recordId: driver.user.id,
+      name: 'Maya Reyes',
+      date: getAfternoonDate(1),
+    };
+    await route.fulfill({ json: { ...today, attentionItems: [item] } });
+  });
+  await openApp(page, manager);
+
+  await pressButton(page, /^Coaching is overdue/);
+
+  await expect(findText(page, 'Ease off at the first orange sign.')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { callApi } from './support/api';
-import { createFile } from './support/media';
+import { interceptApi } from './support/capture';
+import { buildSampleFile, chooseFile, createFile } from './support/media';
 import {
   chooseOption,
   expect,
@@ -16,6 +17,7 @@ import {
   createCoachingTask,
   createSpeedingEvent,
   fetchSafetySummary,
+  waitForCachedData,
 } from './support/safety';
 
 async function openConsoleSafety(page, manager) {
@@ -77,7 +79,7 @@ test('voiding an event restores the score', async ({ page }) => {
   await createSpeedingEvent(manager, driver);
   await openConsoleSafety(page, manager);
   await pressButton(page, /^Maya Reyes, Safety score 88/);
-  await pressButton(page, /^Speeding, Maya Reyes/);
+  await pressButton(page, /^Speeding, Clinton, OK/);
 
   await pressButton(page, /^Void event,/);
   await pressButton(page, 'Void event');
@@ -133,4 +135,60 @@ test('coaching with an unviewed lesson stays locked, and opens that lesson', asy
   await pressButton(page, new RegExp(`^${module.title}, Open the lesson`));
 
   await expect(page.getByRole('heading', { name: module.title }).first()).toBeVisible();
+});
+
+test('an event is acknowledged with no signal before Safety was ever opened', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await createSpeedingEvent(manager, driver);
+  await openApp(page, driver);
+  await waitForCachedData(page, ['getSafetySummary']);
+  await setOnline(page, false);
+  await pressButton(page, /^Safety(,|$)/);
+
+  await pressButton(page, 'Acknowledge');
+
+  await expect(findText(page, /^Acknowledged$/)).toBeVisible();
+});
+
+test('coaching that could not be loaded is not called closed', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await openApp(page, driver);
+  await waitForCachedData(page, ['getSafetySummary']);
+  await interceptApi(page, '/drivers/*/safety', 'fail');
+  await createCoachingTask(manager, driver);
+  await pressButton(page, /^Notifications/);
+
+  await pressButton(page, /New coaching/);
+
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+});
+
+test('an event is not saved while its photo is still uploading', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await openConsoleSafety(page, manager);
+  await pressButton(page, /^Maya Reyes, Safety score/);
+  await pressButton(page, 'Log event');
+  await pressButton(page, 'What happened, Choose');
+  await chooseOption(page, 'Speeding');
+  await interceptApi(page, '/files?*', 'hold');
+  await chooseFile(page, await buildSampleFile(page, 'image'));
+  await expect(findText(page, /truck\.png/)).toBeVisible();
+
+  await pressButton(page, 'Save event');
+
+  await expect(findText(page, 'Wait for the upload, or cancel it.')).toBeVisible();
+  expect((await fetchSafetySummary(driver)).events).toEqual([]);
+});
+
+test("a former driver's event offers no coaching", async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await createSpeedingEvent(manager, driver);
+  await callApi(manager, 'PATCH', `/users/${driver.user.id}`, { role: 'manager' });
+  await openConsoleSafety(page, manager);
+  await openTab(page, 'Events');
+
+  await pressButton(page, /^Speeding, Maya Reyes/);
+
+  await expect(findText(page, 'Not acknowledged yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Assign coaching' })).toBeHidden();
 });

@@ -6,10 +6,10 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 
-type Props = { label: string; tone?: Tone; icon?: IconName; trailingIcon?: IconName };
+export type ChipProps = { label: string; tone?: Tone; icon?: IconName; trailingIcon?: IconName };
 
 /** A short state, such as a duty status. Wrap it in `Touchable` to make it a control. */
-export function Chip({ label, tone = 'neutral', icon, trailingIcon }: Props): ReactNode {
+export function Chip({ label, tone = 'neutral', icon, trailingIcon }: ChipProps): ReactNode {
   const { tones } = useTheme();
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: tones[tone].background }]}>

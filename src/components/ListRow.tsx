@@ -4,7 +4,7 @@ import { Switch } from 'react-native-paper';
 import { useTheme } from '../theme/ThemeContext';
 import { spacing, type Tone } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Chip } from './Chip';
+import { Chip, type ChipProps } from './Chip';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { TintedIcon } from './TintedIcon';
@@ -16,7 +16,7 @@ type Props = {
   /** The current value of a setting. */
   value?: string;
   /** A state, shown beside the title and read with it. */
-  chip?: { label: string; tone?: Tone };
+  chip?: ChipProps;
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;

@@ -91,7 +91,7 @@ export function DriverPickerField(props: Props): ReactNode {
   const valueLabel =
     driverIds.length > 1
       ? t('common.drivers.count', { count: driverIds.length })
-      : drivers.find(({ id }) => id === driverIds[0])?.displayName;
+      : query.data?.find(({ id }) => id === driverIds[0])?.displayName;
   return (
     <Field label={label} hint={hint} errorText={errorText}>
       <SelectBox

@@ -1,25 +1,26 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { CoachingTask } from '../../api/generated/endpoints';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
 import { StackHeader } from '../../components/Headers';
-import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { EmptyState, Skeleton } from '../../components/States';
+import { EmptyState } from '../../components/States';
 import { findUnviewedMaterial } from '../../domain/safety/responses';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useUserServices } from '../../hooks/useServices';
 import type { LocalValueKey } from '../../services/LocalValues';
-import { CoachingStatusChip } from './components/CoachingStatusChip';
+import { spacing } from '../../theme/tokens';
 import { EventCard } from './components/EventCard';
+import { useCoachingChip } from './useCoachingChip';
 import { useOwnSafety } from './useOwnSafety';
 
 export type CoachingParams = { coachingTaskId: string };
@@ -34,18 +35,13 @@ function CoachingMaterial({
   const { module } = task;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const chip = useCoachingChip(task);
   const coachName = task.coachName ?? t('common.roles.manager');
   return (
     <>
-      <Card>
-        <Row>
-          <Avatar name={coachName} size={40} />
-          <Column fill>
-            <AppText variant="strong">{coachName}</AppText>
-          </Column>
-          <CoachingStatusChip task={task} />
-        </Row>
-        <AppText>{task.note}</AppText>
+      <Card padding="none" gap="none">
+        <ListRow leading={<Avatar name={coachName} size={40} />} title={coachName} chip={chip} />
+        <AppText style={styles.note}>{task.note}</AppText>
       </Card>
       {task.event && <EventCard event={task.event} onClipEnd={onClipEnd} />}
       {module && (
@@ -103,9 +99,10 @@ export function CoachingScreen({ route }: StaticScreenProps<CoachingParams>): Re
       onPress={() => action.run(completeTask, t('safety.coaching.completedToast'))}
     />
   );
-  const missingState = query.isFetching ? (
-    <Skeleton />
-  ) : (
+  // A cached summary can predate the task, so only a successful response shows that it is closed.
+  const isSettled = !query.isFetching && !query.error;
+  const taskQuery = { ...query, currentData: task ?? (isSettled ? null : undefined) };
+  const closedState = (
     <EmptyState
       icon="school-outline"
       title={t('safety.coaching.missingTitle')}
@@ -123,9 +120,19 @@ export function CoachingScreen({ route }: StaticScreenProps<CoachingParams>): Re
       footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
-        {() => (task ? <CoachingMaterial task={task} onClipEnd={handleClipEnd} /> : missingState)}
+      <QueryView query={taskQuery}>
+        {loadedTask =>
+          loadedTask ? (
+            <CoachingMaterial task={loadedTask} onClipEnd={handleClipEnd} />
+          ) : (
+            closedState
+          )
+        }
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

@@ -8,7 +8,7 @@ import { DateTimeField } from '../../../components/form/DateTimeField';
 import { DriverPickerField } from '../../../components/form/DriverPickerField';
 import { Field } from '../../../components/form/Field';
 import { FormScreen } from '../../../components/form/FormScreen';
-import { Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import type { AuditContent, AuditProblem } from '../../../domain/auditExport';
 import { getInstantAt, getLogDate } from '../../../domain/logDay';
 import { useAccount } from '../../../hooks/useServices';
@@ -46,15 +46,16 @@ export function AuditExportScreen({ route }: StaticScreenProps<AuditExportParams
         driverIds={selection.driverIds}
         onChange={driverIds => updateSelection({ driverIds })}
       />
-      <Row align="flex-start" wrap>
+      <Row gap="sm" align="flex-start">
         {(['from', 'to'] as const).map(field => (
-          <DateTimeField
-            key={field}
-            mode="date"
-            label={t(`audit.${field}`)}
-            value={getInstantAt(selection[field], '12:00', timezone)}
-            onChange={instant => updateSelection({ [field]: getLogDate(instant, timezone) })}
-          />
+          <Column key={field} fill>
+            <DateTimeField
+              mode="date"
+              label={t(`audit.${field}`)}
+              value={getInstantAt(selection[field], '12:00', timezone)}
+              onChange={instant => updateSelection({ [field]: getLogDate(instant, timezone) })}
+            />
+          </Column>
         ))}
       </Row>
       {rangeProblem && <Banner tone="danger" icon="alert-circle-outline" title={rangeProblem} />}

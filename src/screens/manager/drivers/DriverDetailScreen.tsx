@@ -11,11 +11,11 @@ import { Screen } from '../../../components/Screen';
 import { EmptyState, Skeleton } from '../../../components/States';
 import type { LogDate } from '../../../domain/logDay';
 import { useRefreshAll } from '../../../hooks/useRefreshAll';
-import { DriverRecords, type DriverSectionName } from './DriverRecords';
+import { DriverRecords } from './DriverRecords';
 import { DriverSummary } from './DriverSummary';
 import { MembershipSheet } from './MembershipSheet';
 
-export type DriverDetailParams = { driverId: string; section?: DriverSectionName; date?: LogDate };
+export type DriverDetailParams = { driverId: string; date?: LogDate };
 
 function DriverActions({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ function DriverActions({ user }: { user: User }): ReactNode {
 
 export function DriverDetailScreen({ route }: StaticScreenProps<DriverDetailParams>): ReactNode {
   const { t } = useTranslation();
-  const { driverId, section, date } = route.params;
+  const { driverId, date } = route.params;
   const query = useListUsersQuery();
   const refreshAll = useRefreshAll();
   const [isManaging, setIsManaging] = useState(false);
@@ -87,12 +87,7 @@ export function DriverDetailScreen({ route }: StaticScreenProps<DriverDetailPara
   return (
     <Screen header={header} footer={<DriverActions user={user} />} onRefresh={refreshAll}>
       <DriverSummary user={user} />
-      <DriverRecords
-        key={driverId}
-        driverId={driverId}
-        initialSection={section}
-        initialDate={date}
-      />
+      <DriverRecords key={driverId} driverId={driverId} initialDate={date} />
       {isManaging && <MembershipSheet user={user} onClose={() => setIsManaging(false)} />}
     </Screen>
   );

@@ -11,6 +11,7 @@ import { addDays, getLogDate, listDatesEndingAt, type LogDate } from '../../../d
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { useAccount } from '../../../hooks/useServices';
+import { usePollingOptions } from '../polling';
 import { DriverLogDays } from './DriverLogDays';
 
 /** The violations of a day depend on the 13 days before it. */
@@ -31,7 +32,11 @@ export function DriverLogSection({ driverId, initialDate }: Props): ReactNode {
   const dates = listDatesEndingAt(lastDate, ROADSIDE_DAY_COUNT);
   // A split sleeper pair that is completed the next day can cancel a violation.
   const loadedDates = { from: addDays(dates[0], -LOOKBACK_DAY_COUNT), to: addDays(lastDate, 1) };
-  const query = useGetDriverLogQuery({ driverId, ...loadedDates });
+  const pollingOptions = usePollingOptions();
+  const query = useGetDriverLogQuery(
+    { driverId, ...loadedDates },
+    lastDate === today ? pollingOptions : undefined,
+  );
   useListVehiclesQuery();
 
   const shiftDates = (dayCount: number): void => {

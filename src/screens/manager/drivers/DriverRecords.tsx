@@ -11,17 +11,13 @@ import { DriverTrainingSection } from './DriverTrainingSection';
 
 const SECTION_NAMES = ['logs', 'inspections', 'safety', 'work'] as const;
 
-export type DriverSectionName = (typeof SECTION_NAMES)[number];
+type DriverSectionName = (typeof SECTION_NAMES)[number];
 
-type Props = { driverId: string; initialSection?: DriverSectionName; initialDate?: LogDate };
+type Props = { driverId: string; initialDate?: LogDate };
 
-export function DriverRecords({
-  driverId,
-  initialSection = 'logs',
-  initialDate,
-}: Props): ReactNode {
+export function DriverRecords({ driverId, initialDate }: Props): ReactNode {
   const { t } = useTranslation();
-  const [section, setSection] = useState(initialSection);
+  const [section, setSection] = useState<DriverSectionName>('logs');
   return (
     <>
       <SegmentedControl<DriverSectionName>

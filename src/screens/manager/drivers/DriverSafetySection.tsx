@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetSafetySummaryQuery, useListUsersQuery } from '../../../api/generated/endpoints';
+import { useGetSafetySummaryQuery } from '../../../api/generated/endpoints';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
@@ -9,6 +9,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { TintedIcon } from '../../../components/TintedIcon';
 import { ManagedEventRow } from '../safety/ManagedEventRow';
 import { ScoreRow } from '../safety/ScoreRow';
+import { useIsActiveDriver } from './useIsActiveDriver';
 
 const RECENT_EVENT_COUNT = 3;
 
@@ -18,7 +19,7 @@ export function DriverSafetySection({ driverId }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useGetSafetySummaryQuery(driverId);
-  const isActive = useListUsersQuery().data?.find(user => user.id === driverId)?.active;
+  const isActiveDriver = useIsActiveDriver(driverId);
   return (
     <>
       <SectionTitle>{t('safety.title')}</SectionTitle>
@@ -33,7 +34,7 @@ export function DriverSafetySection({ driverId }: Props): ReactNode {
             {summary.events.slice(0, RECENT_EVENT_COUNT).map(event => (
               <ManagedEventRow key={event.id} event={event} />
             ))}
-            {isActive && (
+            {isActiveDriver && (
               <ListRow
                 icon="heart-outline"
                 tone="danger"

@@ -49,10 +49,8 @@ export function DriverStatusRow({
       <Row padding="md">
         <Avatar name={displayName} />
         <Column gap="xs" fill>
-          <Row gap="sm" justify="space-between">
-            <AppText variant="strong" style={styles.name}>
-              {displayName}
-            </AppText>
+          <Row gap="xs" justify="space-between" wrap>
+            <AppText variant="strong">{displayName}</AppText>
             <Chip label={statusLabel} tone={dutyColors[status].tone} />
           </Row>
           <Row gap="none" justify="space-between" wrap style={styles.details}>
@@ -75,4 +73,4 @@ export function DriverStatusRow({
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 }, details: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({ details: { columnGap: spacing.sm } });

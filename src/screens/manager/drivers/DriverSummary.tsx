@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Chip } from '../../../components/Chip';
 import { HeroCard } from '../../../components/HeroCard';
+import { HeroFigures } from '../../../components/HeroFigures';
 import { Column, Row } from '../../../components/Layout';
 import { QueryView } from '../../../components/QueryView';
 import { CLOCK_NAMES } from '../../../domain/hos/limits';
@@ -13,7 +14,6 @@ import { formatDuration } from '../../../domain/time';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { dutyColors } from '../../../theme/tokens';
-import { HeroFigures } from '../HeroFigures';
 import { describeTimeLeft } from './describeTimeLeft';
 import { useDriverStatuses } from './useDriverStatuses';
 

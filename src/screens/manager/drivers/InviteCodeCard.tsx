@@ -39,7 +39,14 @@ export function InviteCodeCard({ inviteCode }: { inviteCode: string }): ReactNod
         <AppText variant="caption" color="onHeroMuted" align="center">
           {t('auth.inviteCode')}
         </AppText>
-        <AppText variant="display" color="onHero" align="center" selectable style={styles.code}>
+        <AppText
+          variant="display"
+          color="onHero"
+          align="center"
+          selectable
+          maxFontSizeMultiplier={1.3}
+          style={styles.code}
+        >
           {inviteCode}
         </AppText>
         <AppText variant="caption" color="onHeroMuted" align="center">

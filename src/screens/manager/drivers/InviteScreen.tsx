@@ -11,6 +11,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { QueryView } from '../../../components/QueryView';
 import { useToast } from '../../../components/ToastProvider';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { InviteCodeCard } from './InviteCodeCard';
 
@@ -20,6 +21,7 @@ export function InviteScreen(): ReactNode {
   const query = useGetInviteCodeQuery();
   const [sendInvitation] = useSendInvitationMutation();
   const form = useForm<EmailRequest>({ defaultValues: { email: '' } });
+  useDiscardGuard(form.formState.isDirty);
   const submission = useSubmit(form, async values => {
     await sendInvitation(values).unwrap();
     showToast({

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../../api/generated/endpoints';
 import { Avatar } from '../../../components/Avatar';
-import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
 
 /** A manager or a former driver, who has no live status. */
@@ -13,12 +12,10 @@ export function MemberRow({ user, onPress }: { user: User; onPress(): void }): R
       leading={<Avatar name={user.displayName} />}
       title={user.displayName}
       subtitle={user.deletionRequestedAt ? t('drivers.deletionRequested') : user.email}
-      trailing={
-        user.active ? (
-          <Chip tone="info" label={t(`common.roles.${user.role}`)} />
-        ) : (
-          <Chip label={t('console.members.deactivated')} />
-        )
+      chip={
+        user.active
+          ? { tone: 'info', label: t(`common.roles.${user.role}`) }
+          : { label: t('console.members.deactivated') }
       }
       onPress={onPress}
     />

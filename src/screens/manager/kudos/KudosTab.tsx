@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetLeaderboardQuery } from '../../../api/generated/endpoints';
 import { flattenPages } from '../../../api/pagination';
+import { useListKudosPagesInfiniteQuery } from '../../../api/rewards';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
@@ -12,7 +13,6 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { EmptyState } from '../../../components/States';
 import { KudosRow } from '../../rewards/components/KudosRow';
 import { LeaderboardRow } from '../../rewards/components/LeaderboardRow';
-import { useListKudosPagesInfiniteQuery } from '../../../api/rewards';
 
 function SendKudosButton(): ReactNode {
   const { t } = useTranslation();

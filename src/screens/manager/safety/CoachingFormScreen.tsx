@@ -16,6 +16,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { FormSelectField } from '../../../components/form/SelectField';
 import { useField } from '../../../components/form/useField';
+import { useToast } from '../../../components/ToastProvider';
 import { addDays, getInstantAt, getLogDate } from '../../../domain/logDay';
 import { joinDetails } from '../../../domain/text';
 import { MINUTE_SECONDS } from '../../../domain/time';
@@ -34,6 +35,7 @@ export type CoachingFormParams = { driverId?: string; eventId?: string };
 
 export function CoachingFormScreen({ route }: StaticScreenProps<CoachingFormParams>): ReactNode {
   const { t } = useTranslation();
+  const showToast = useToast();
   const { timezone } = useAccount().fleet;
   const format = useFormat(timezone);
   const today = getLogDate(useNow(MINUTE_SECONDS), timezone);
@@ -60,12 +62,16 @@ export function CoachingFormScreen({ route }: StaticScreenProps<CoachingFormPara
   const modules = useListTrainingModulesQuery().data ?? [];
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const submission = useSubmit(form, async ({ eventId, moduleId, ...values }) => {
-    await createCoachingTask({
+    const task = await createCoachingTask({
       ...values,
       id,
       eventId: eventId === NO_CHOICE ? undefined : eventId,
       moduleId: moduleId === NO_CHOICE ? undefined : moduleId,
     }).unwrap();
+    showToast({
+      tone: 'success',
+      message: t('safety.form.coachingAssigned', { name: task.driverName }),
+    });
     leaveScreen();
   });
   const noChoice = { value: NO_CHOICE, label: t('safety.form.none') };

@@ -10,6 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { ScoreCard } from '../../safety/components/ScoreCard';
 import { ScoreChart } from '../../safety/components/ScoreChart';
+import { useIsActiveDriver } from '../drivers/useIsActiveDriver';
 import { ManagedCoachingCard } from './ManagedCoachingCard';
 import { ManagedEventRow } from './ManagedEventRow';
 import { SafetyActions } from './SafetyActions';
@@ -21,6 +22,7 @@ export function DriverSafetyScreen({ route }: StaticScreenProps<DriverSafetyPara
   const { t } = useTranslation();
   const query = useGetSafetySummaryQuery(driverId);
   const driver = useListUsersQuery().data?.find(user => user.id === driverId);
+  const isActiveDriver = useIsActiveDriver(driverId);
   return (
     <Screen
       header={
@@ -29,7 +31,7 @@ export function DriverSafetyScreen({ route }: StaticScreenProps<DriverSafetyPara
           subtitle={t('safety.period')}
         />
       }
-      footer={driver?.active && <SafetyActions driverId={driverId} />}
+      footer={isActiveDriver && <SafetyActions driverId={driverId} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
@@ -12,12 +13,13 @@ import { joinDetails } from '../../../domain/text';
 import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAccount } from '../../../hooks/useServices';
-import { CoachingStatusChip } from '../../safety/components/CoachingStatusChip';
 import { EVENT_TYPE_ICONS } from '../../safety/eventTypes';
+import { useCoachingChip } from '../../safety/useCoachingChip';
 
 export function ManagedCoachingCard({ task }: { task: CoachingTask }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat(useAccount().fleet.timezone);
+  const chip = useCoachingChip(task);
   const confirm = useConfirm();
   const action = useAction();
   const [deleteCoachingTask] = useDeleteCoachingTaskMutation();
@@ -37,14 +39,16 @@ export function ManagedCoachingCard({ task }: { task: CoachingTask }): ReactNode
       <Row>
         <Avatar name={task.driverName} size={40} />
         <Column gap="none" fill>
-          <AppText variant="strong">{task.driverName}</AppText>
+          <Row gap="xs" justify="space-between" wrap>
+            <AppText variant="strong">{task.driverName}</AppText>
+            <Chip {...chip} />
+          </Row>
           <AppText variant="caption" color="muted">
             {task.completedAt
               ? format.dateTime(task.completedAt)
               : t('safety.coaching.due', { date: format.logDate(task.dueDate) })}
           </AppText>
         </Column>
-        <CoachingStatusChip task={task} />
       </Row>
       <AppText>{task.note}</AppText>
       {task.event && (

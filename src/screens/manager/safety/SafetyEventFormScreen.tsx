@@ -16,6 +16,7 @@ import { FormSelectField } from '../../../components/form/SelectField';
 import { useField } from '../../../components/form/useField';
 import { UploadField, type UploadedFile } from '../../../components/media/UploadField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useToast } from '../../../components/ToastProvider';
 import { parseEventLocation } from '../../../domain/safety/eventLocation';
 import { joinDetails } from '../../../domain/text';
 import { toTimestamp, toUnixSeconds } from '../../../domain/time';
@@ -41,6 +42,7 @@ export function SafetyEventFormScreen({
   route,
 }: StaticScreenProps<SafetyEventFormParams>): ReactNode {
   const { t } = useTranslation();
+  const showToast = useToast();
   const { clock } = useRuntime();
   const [createSafetyEvent] = useCreateSafetyEventMutation();
   // One ID for every attempt, so that a retry after a timeout cannot log the event twice.
@@ -56,7 +58,8 @@ export function SafetyEventFormScreen({
   });
   const { control } = form;
   const { field: severity } = useController({ control, name: 'severity' });
-  const { field: file } = useController({ control, name: 'file' });
+  const [isUploading, setIsUploading] = useState(false);
+  const file = useController({ control, name: 'file', rules: { validate: () => !isUploading } });
   const occurredAt = useField({
     control,
     name: 'occurredAt',
@@ -65,7 +68,7 @@ export function SafetyEventFormScreen({
   });
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const submission = useSubmit(form, async values => {
-    await createSafetyEvent({
+    const event = await createSafetyEvent({
       id,
       driverId: values.driverId,
       type: values.type,
@@ -74,6 +77,10 @@ export function SafetyEventFormScreen({
       media: values.file ? toSafetyMedia(values.file) : undefined,
       ...parseEventLocation(values.locationName),
     }).unwrap();
+    showToast({
+      tone: 'success',
+      message: t('safety.form.eventSaved', { name: event.driverName }),
+    });
     leaveScreen();
   });
   return (
@@ -123,8 +130,12 @@ export function SafetyEventFormScreen({
       <UploadField
         label={t('safety.form.media')}
         accept={['video', 'image']}
-        file={file.value ?? undefined}
-        onChange={uploadedFile => file.onChange(uploadedFile ?? null)}
+        file={file.field.value ?? undefined}
+        errorText={
+          isUploading && file.fieldState.invalid ? t('safety.form.uploadInProgress') : undefined
+        }
+        onChange={uploadedFile => file.field.onChange(uploadedFile ?? null)}
+        onUploadingChange={setIsUploading}
       />
     </FormScreen>
   );

@@ -20,6 +20,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAccount } from '../../../hooks/useServices';
 import { EventCard } from '../../safety/components/EventCard';
+import { useIsActiveDriver } from '../drivers/useIsActiveDriver';
 import { toSafetyMedia } from './toSafetyMedia';
 
 export type SafetyEventReviewParams = { safetyEventId: string };
@@ -105,7 +106,8 @@ export function SafetyEventReviewScreen({
   const navigation = useNavigation();
   const query = useGetSafetyEventQuery(route.params.safetyEventId);
   const loadedEvent = query.currentData;
-  const footer = loadedEvent && !loadedEvent.voidedAt && (
+  const isActiveDriver = useIsActiveDriver(loadedEvent?.driverId);
+  const footer = isActiveDriver && loadedEvent && !loadedEvent.voidedAt && (
     <Button
       label={t('safety.manager.assignCoaching')}
       onPress={() =>

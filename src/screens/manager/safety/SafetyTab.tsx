@@ -3,6 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListSafetyScoresQuery } from '../../../api/generated/endpoints';
 import { flattenPages } from '../../../api/pagination';
+import {
+  useListCoachingTaskPagesInfiniteQuery,
+  useListSafetyEventPagesInfiniteQuery,
+} from '../../../api/safety';
 import { Avatar } from '../../../components/Avatar';
 import { CardList } from '../../../components/CardList';
 import { Column } from '../../../components/Layout';
@@ -13,10 +17,6 @@ import { ManagedCoachingCard } from './ManagedCoachingCard';
 import { ManagedEventRow } from './ManagedEventRow';
 import { SafetyActions } from './SafetyActions';
 import { ScoreRow } from './ScoreRow';
-import {
-  useListCoachingTaskPagesInfiniteQuery,
-  useListSafetyEventPagesInfiniteQuery,
-} from '../../../api/safety';
 
 function ScoreList(): ReactNode {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ function EventList(): ReactNode {
         <CardList
           items={flattenPages(data)}
           getKey={event => event.id}
-          renderItem={event => <ManagedEventRow event={event} />}
+          renderItem={event => <ManagedEventRow event={event} showsDriver />}
           header={<SafetyActions />}
           empty={
             <EmptyState

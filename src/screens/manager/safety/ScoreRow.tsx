@@ -8,6 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { getScoreBand, type ScoreBand } from '../../../domain/safety/score';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Tone } from '../../../theme/tokens';
+import { describeEventCount } from '../../safety/describeEventCount';
 
 const BAND_TONES: Record<ScoreBand, Tone> = {
   excellent: 'success',
@@ -29,11 +30,8 @@ export function ScoreRow({ title, totals, leading }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const distance = useFormat().distance(totals.distanceKm);
-  const eventsText =
-    eventCount === 0
-      ? t('safety.noEventsIn', { distance })
-      : t('safety.eventsIn', { count: eventCount, distance });
-  const subtitle = score === undefined ? t('safety.bands.none') : eventsText;
+  const subtitle =
+    score === undefined ? t('safety.bands.none') : describeEventCount(t, eventCount, distance);
   return (
     <Touchable
       accessibilityLabel={[

@@ -92,7 +92,7 @@ export function AttentionRow({ item, now }: { item: AttentionItem; now: UnixSeco
       case 'overdueTask':
         return navigation.navigate('TaskReview', { taskId: item.recordId });
       case 'overdueCoaching':
-        return navigation.navigate('DriverDetail', { driverId: item.recordId, section: 'safety' });
+        return navigation.navigate('DriverSafety', { driverId: item.recordId });
       default:
         return navigation.navigate('DriverDetail', { driverId: item.recordId, date: item.date });
     }

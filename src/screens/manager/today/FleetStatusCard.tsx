@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { DriverStatus, DutyStatus } from '../../../api/generated/endpoints';
 import { AppText } from '../../../components/AppText';
 import { HeroCard } from '../../../components/HeroCard';
+import { HeroFigures } from '../../../components/HeroFigures';
 import { Column } from '../../../components/Layout';
 import { STATUSES_BY_ACTIVITY } from '../../../domain/driverStatus';
-import { HeroFigures } from '../HeroFigures';
 
 export function FleetStatusCard({ drivers }: { drivers: DriverStatus[] }): ReactNode {
   const { t } = useTranslation();

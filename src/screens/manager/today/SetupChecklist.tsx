@@ -18,7 +18,7 @@ import type { LocalValueKey } from '../../../services/LocalValues';
 const IS_SETUP_HIDDEN: LocalValueKey<boolean> = { name: 'isSetupHidden' };
 
 const STEP_ICONS = {
-  hasVehicles: 'bus-outline',
+  hasVehicles: 'truck-outline',
   hasDrivers: 'person-add-outline',
   hasAssignments: 'clipboard-outline',
 } as const;

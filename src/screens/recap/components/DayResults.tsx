@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Recap } from '../../../api/generated/endpoints';
 import { RowGroup } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
 import { NewBadgeCard } from './NewBadgeCard';
 
@@ -22,10 +21,10 @@ export function DayResults({ recap }: { recap: Recap }): ReactNode {
           tone="warning"
           title={streak > 0 ? t('rewards.streak', { count: streak }) : t('rewards.noStreak')}
           subtitle={t(`rewards.recap.streakStatuses.${recap.safeDayStatus}`)}
-          trailing={
-            points > 0 ? (
-              <Chip tone="success" label={t('rewards.recap.points', { points })} />
-            ) : undefined
+          chip={
+            points > 0
+              ? { tone: 'success', label: t('rewards.recap.points', { points }) }
+              : undefined
           }
           onPress={() => navigation.navigate('Rewards')}
         />

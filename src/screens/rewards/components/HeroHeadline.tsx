@@ -16,7 +16,7 @@ export function HeroHeadline({ icon, title, message }: Props): ReactNode {
         <Icon name={icon} size={30} color="heroWarning" />
       </View>
       <Column gap="none" fill>
-        <AppText variant="title" color="onHero">
+        <AppText variant="title" color="onHero" maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         <AppText variant="caption" color="onHeroMuted">

@@ -14,7 +14,7 @@ const MEDAL_COLORS: ColorName[] = ['heroWarning', 'muted', 'warning'];
 
 export function LeaderboardRow({ entry }: { entry: LeaderboardEntry }): ReactNode {
   const { t } = useTranslation();
-  const { tones } = useTheme();
+  const { colors } = useTheme();
   const isOwn = entry.driverId === useAccount().user.id;
   const name = isOwn ? t('rewards.you') : entry.driverName;
   const medalColor = entry.points > 0 ? MEDAL_COLORS[entry.rank - 1] : undefined;
@@ -23,7 +23,10 @@ export function LeaderboardRow({ entry }: { entry: LeaderboardEntry }): ReactNod
       accessible
       role="group"
       aria-label={t('rewards.entryLabel', { rank: entry.rank, name, points: entry.points })}
-      style={[styles.row, isOwn && { backgroundColor: tones.info.background }]}
+      style={[
+        styles.row,
+        isOwn && { backgroundColor: colors.background, borderColor: colors.accent },
+      ]}
     >
       <View style={styles.rank}>
         {medalColor ? (
@@ -48,6 +51,12 @@ export function LeaderboardRow({ entry }: { entry: LeaderboardEntry }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.input },
+  row: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   rank: { minWidth: 24, alignItems: 'center' },
 });

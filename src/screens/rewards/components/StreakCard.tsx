@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Rewards } from '../../../api/generated/endpoints';
 import { HeroCard } from '../../../components/HeroCard';
+import { HeroFigures } from '../../../components/HeroFigures';
 import { useFormat } from '../../../hooks/useFormat';
-import { HeroFigures } from './HeroFigures';
 import { HeroHeadline } from './HeroHeadline';
 
 export function StreakCard({ rewards }: { rewards: Rewards }): ReactNode {

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { CoachingTask } from '../../../api/generated/endpoints';
 import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../hooks/useFormat';
-import { CoachingStatusChip } from './CoachingStatusChip';
+import { useCoachingChip } from '../useCoachingChip';
 
 export function CoachingRow({ task }: { task: CoachingTask }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const chip = useCoachingChip(task);
   const fallbackTitle = task.event
     ? t(`safety.types.${task.event.type}`)
     : t('safety.coaching.noteTitle');
@@ -19,7 +20,7 @@ export function CoachingRow({ task }: { task: CoachingTask }): ReactNode {
       tone="violet"
       title={task.module?.title ?? fallbackTitle}
       subtitle={t('safety.coaching.due', { date: format.logDate(task.dueDate) })}
-      trailing={<CoachingStatusChip task={task} />}
+      chip={chip}
       onPress={() => navigation.navigate('Coaching', { coachingTaskId: task.id })}
     />
   );

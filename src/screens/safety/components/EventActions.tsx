@@ -75,7 +75,7 @@ export function EventActions({ event }: { event: SafetyEvent }): ReactNode {
       {event.acknowledgedAt ? (
         <Row gap="xs" justify="center" fill>
           <Icon name="checkmark-circle" size={18} color="success" />
-          <AppText variant="label" color="success">
+          <AppText variant="label" color="success" maxFontSizeMultiplier={1.3}>
             {t('safety.event.acknowledged')}
           </AppText>
         </Row>

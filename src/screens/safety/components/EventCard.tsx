@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { SafetyEvent } from '../../../api/generated/endpoints';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -41,19 +40,17 @@ export function EventCard({ event, onClipEnd, children }: Props): ReactNode {
           tone={event.voidedAt ? 'neutral' : 'danger'}
         />
         <Column gap="none" fill>
-          <Row gap="sm" justify="space-between">
+          <Row gap="xs" justify="space-between" wrap>
             <AppText variant="strong">{t(`safety.types.${event.type}`)}</AppText>
             {event.scoreCost !== undefined && (
-              <View>
-                <Chip
-                  tone="danger"
-                  label={
-                    event.scoreCost > 0
-                      ? t('safety.event.cost', { count: event.scoreCost })
-                      : t('safety.event.costBelowOne')
-                  }
-                />
-              </View>
+              <Chip
+                tone="danger"
+                label={
+                  event.scoreCost > 0
+                    ? t('safety.event.cost', { count: event.scoreCost })
+                    : t('safety.event.costBelowOne')
+                }
+              />
             )}
           </Row>
           <AppText variant="caption" color="muted">

@@ -16,6 +16,7 @@ import {
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../theme/ThemeContext';
 import { radii, spacing, type ColorName } from '../../../theme/tokens';
+import { describeEventCount } from '../describeEventCount';
 
 const RING_COLORS: Record<ScoreBand, ColorName> = {
   excellent: 'heroSuccess',
@@ -32,10 +33,6 @@ export function ScoreCard({ summary }: { summary: SafetySummary }): ReactNode {
   const format = useFormat();
   const band = getScoreBand(score);
   const distance = format.distance(distanceKm);
-  const eventsText =
-    eventCount === 0
-      ? t('safety.noEventsIn', { distance })
-      : t('safety.eventsIn', { count: eventCount, distance });
   return (
     <HeroCard>
       <Row gap="lg">
@@ -66,15 +63,15 @@ export function ScoreCard({ summary }: { summary: SafetySummary }): ReactNode {
           </ProgressRing>
         </View>
         <Column gap="xs" align="flex-start" fill>
-          <AppText variant="heading" color="onHero">
+          <AppText variant="heading" color="onHero" maxFontSizeMultiplier={1.3}>
             {t(`safety.bands.${band}`)}
           </AppText>
           <AppText variant="caption" color="onHeroMuted">
             {score === undefined
               ? t('safety.scoreStartsAt', { minimum: format.distance(MINIMUM_SCORED_KM), distance })
-              : eventsText}
+              : describeEventCount(t, eventCount, distance)}
           </AppText>
-          {score !== undefined && recoveryDate && (
+          {score !== undefined && score < PERFECT_SCORE && recoveryDate && (
             <Row gap="xs" style={[styles.pill, { backgroundColor: colors.heroOverlay }]}>
               <Icon name="trending-up" size={14} color="onHero" />
               <AppText variant="small" color="onHero">

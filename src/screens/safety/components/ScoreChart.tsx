@@ -41,7 +41,7 @@ export function ScoreChart({ history }: { history: DailySafetyScore[] }): ReactN
     .join(', ');
   return (
     <Card gap="sm">
-      <Row justify="space-between">
+      <Row gap="xs" justify="space-between" wrap>
         <SectionTitle>{t('safety.scoreByDay')}</SectionTitle>
         <AppText
           variant="caption"

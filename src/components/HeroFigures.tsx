@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Column, Row } from '../../../components/Layout';
-import { useTheme } from '../../../theme/ThemeContext';
+import { useTheme } from '../theme/ThemeContext';
+import { AppText } from './AppText';
+import { Column, Row } from './Layout';
 
-export type HeroFigure = { label: string; value: string };
+type Figure = { label: string; value: string };
 
-/** A row of labelled numbers on a `HeroCard`. */
-export function HeroFigures({ figures }: { figures: HeroFigure[] }): ReactNode {
+/** A row of equal columns inside a `HeroCard`, each a value above its label. */
+export function HeroFigures({ figures }: { figures: Figure[] }): ReactNode {
   const { colors } = useTheme();
   return (
     <Row gap="none" align="stretch">
@@ -21,10 +21,16 @@ export function HeroFigures({ figures }: { figures: HeroFigure[] }): ReactNode {
           fill
           style={index > 0 && [styles.divided, { borderColor: colors.heroOverlay }]}
         >
-          <AppText variant="heading" color="onHero" align="center" isNumeric>
+          <AppText
+            variant="title"
+            color="onHero"
+            align="center"
+            isNumeric
+            maxFontSizeMultiplier={1.1}
+          >
             {value}
           </AppText>
-          <AppText variant="caption" color="onHeroMuted" align="center">
+          <AppText variant="small" color="onHeroMuted" align="center" maxFontSizeMultiplier={1.2}>
             {label}
           </AppText>
         </Column>
