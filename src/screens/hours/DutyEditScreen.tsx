@@ -1,12 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fieldRules } from '../../api/generated/fieldRules';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormScreen } from '../../components/form/FormScreen';
-import { FormTextField } from '../../components/form/FormTextField';
 import { Column, Row } from '../../components/Layout';
 import { SwitchRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -16,10 +14,10 @@ import { joinDetails } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { useAccount } from '../../hooks/useServices';
 import { describeTimezone } from '../../i18n/timezones';
+import { EditReasonField, RemarkFields } from './components/RemarkFields';
 import { SignedDayNotice } from './components/SignedDayNotice';
 import { useDutyEditForm, type DutyEditParams } from './useDutyEditForm';
 
-const rules = fieldRules.DutyEvent;
 const MARK_DIRTY = { shouldDirty: true };
 
 export function DutyEditScreen({ route }: StaticScreenProps<DutyEditParams>): ReactNode {
@@ -80,28 +78,8 @@ export function DutyEditScreen({ route }: StaticScreenProps<DutyEditParams>): Re
           />
         </RowGroup>
       )}
-      <FormTextField
-        control={form.control}
-        name="editReason"
-        rule={{ ...rules.editReason, required: true }}
-        label={t('logbook.edit.reason')}
-        hint={t('logbook.edit.originalKept')}
-      />
-      <FormTextField
-        control={form.control}
-        name="locationName"
-        rule={rules.locationName}
-        icon="location-outline"
-        label={t('logbook.note.location')}
-        hint={t('logbook.note.locationHint')}
-      />
-      <FormTextField
-        control={form.control}
-        name="note"
-        rule={rules.note}
-        kind="multiline"
-        label={t('logbook.note.note')}
-      />
+      <EditReasonField control={form.control} />
+      <RemarkFields control={form.control} />
     </FormScreen>
   );
 }

@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { DutyNote } from '../../api/generated/endpoints';
-import { fieldRules } from '../../api/generated/fieldRules';
 import { FormScreen } from '../../components/form/FormScreen';
-import { FormTextField } from '../../components/form/FormTextField';
 import { needsNoteReason } from '../../domain/logbook/editRules';
 import { getLogDate } from '../../domain/logDay';
 import { trimToUndefined } from '../../domain/text';
@@ -13,9 +11,8 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormat } from '../../hooks/useFormat';
 import { useAccount, useUserServices } from '../../hooks/useServices';
 import { useSubmit } from '../../hooks/useSubmit';
+import { EditReasonField, RemarkFields } from './components/RemarkFields';
 import { SignedDayNotice } from './components/SignedDayNotice';
-
-const rules = fieldRules.DutyNote;
 
 /** The event, with the location and the note that it shows now. */
 export type DutyNoteParams = Omit<DutyNote, 'editReason'>;
@@ -60,30 +57,8 @@ export function DutyNoteScreen({ route }: StaticScreenProps<DutyNoteParams>): Re
       submission={submission}
     >
       <SignedDayNotice date={date} />
-      <FormTextField
-        control={form.control}
-        name="locationName"
-        rule={rules.locationName}
-        icon="location-outline"
-        label={t('logbook.note.location')}
-        hint={t('logbook.note.locationHint')}
-      />
-      <FormTextField
-        control={form.control}
-        name="note"
-        rule={rules.note}
-        kind="multiline"
-        label={t('logbook.note.note')}
-      />
-      {needsReason && (
-        <FormTextField
-          control={form.control}
-          name="editReason"
-          rule={{ ...rules.editReason, required: true }}
-          label={t('logbook.edit.reason')}
-          hint={t('logbook.edit.originalKept')}
-        />
-      )}
+      <RemarkFields control={form.control} />
+      {needsReason && <EditReasonField control={form.control} />}
     </FormScreen>
   );
 }

@@ -19,16 +19,12 @@ import { recordEdit } from '../../services/logbookActions';
 import { selectDutyStatus } from '../../store/logbookSelectors';
 import { selectLogRecords } from '../../store/logDaySelectors';
 import { selectCurrentVehicle } from '../../store/vehicleSelectors';
+import type { RemarkValues } from './components/RemarkFields';
 
 /** `period` is the event from which the driver opened the form. */
 export type DutyEditParams = { date: LogDate; period?: DutyEdit & { isCurrent: boolean } };
 
-type Values = DutyEdit & {
-  reachesPresent: boolean;
-  editReason: string;
-  locationName: string;
-  note: string;
-};
+type Values = DutyEdit & RemarkValues & { reachesPresent: boolean };
 
 type DutyEditForm = {
   form: UseFormReturn<Values>;
