@@ -1,10 +1,14 @@
 import {
+  buildItem,
   buildStatusChange,
+  callApi,
   createDriver,
   createManager,
+  createVehicle,
   listServerItems,
   syncItems,
 } from './support/api';
+import { sendMessage } from './support/messages';
 import {
   chooseOption,
   expect,
@@ -17,9 +21,11 @@ import {
   setPermission,
   test,
 } from './support/phone';
+import { holdSos } from './support/sos';
+import { reportUnsafeDefects } from './support/work';
 
-async function openAppWithStatus(page, status) {
-  const driver = await createDriver(await createManager());
+async function openAppWithStatus(page, status, manager?) {
+  const driver = await createDriver(manager ?? (await createManager()));
   await syncItems(driver, [buildStatusChange(driver, status, 60)]);
   await installClock(page);
   await openApp(page, driver);
@@ -69,6 +75,54 @@ test('the status can be changed from the Driving screen', async ({ page }) => {
 
   await expect(page.getByRole('dialog', { name: 'Driving screen' })).toBeHidden();
   await expect.poll(() => getLatestServerEvent(driver)).toMatchObject({ status: 'ON' });
+});
+
+test('an SOS can be flagged from the Driving screen', async ({ page }) => {
+  const manager = await createManager();
+  await openAppWithStatus(page, 'D', manager);
+  await setGps(page, { speedKmh: 90 });
+  await page.clock.runFor('00:15');
+
+  await holdSos(page);
+  await pressButton(page, /^Flag emergency/);
+
+  await expect.poll(async () => (await callApi(manager, 'GET', '/sos-flags')).items).toHaveLength(1);
+});
+
+test('the Driving screen counts a new message without showing it', async ({ page }) => {
+  const manager = await createManager();
+  const driver = await openAppWithStatus(page, 'D', manager);
+  await setGps(page, { speedKmh: 90 });
+  await page.clock.runFor('00:15');
+
+  await sendMessage(manager, driver, 'Gate code is 4471');
+
+  await expect(findText(page, '1 message will wait until you stop')).toBeVisible();
+  await expect(findText(page, 'Gate code is 4471')).toBeHidden();
+});
+
+test('moving a vehicle that is out of service is recorded, and alerts the managers', async ({
+  page,
+}) => {
+  const manager = await createManager();
+  const vehicle = await createVehicle(manager);
+  const driver = await createDriver(manager);
+  await syncItems(driver, [buildItem(driver, 'vehicleSelection', { vehicleId: vehicle.id })]);
+  await reportUnsafeDefects(driver, vehicle, { brakes: 'Air leak' });
+  await installClock(page);
+  await openApp(page, driver);
+
+  await setGps(page, { speedKmh: 60 });
+  await page.clock.runFor('01:05');
+
+  await expect
+    .poll(() => getLatestServerEvent(driver))
+    .toMatchObject({ status: 'D', vehicleId: vehicle.id });
+  await expect
+    .poll(async () =>
+      (await callApi(manager, 'GET', '/notifications')).items.map(({ title }) => title),
+    )
+    .toContain('Unit 214 is moving while out of service');
 });
 
 test('denied location shows a banner that leads to the phone settings', async ({ page }) => {

@@ -60,5 +60,12 @@ test('permissions', async ({ page }) => {
   await setPermission(page, 'location', 'requestable');
   await captureScreen(page, 'permission-location');
   await pressByKey(page, 'tracking.permissions.notNow');
+  await setPermission(page, 'location', 'granted');
+  await setPermission(page, 'notifications', 'requestable');
+  await captureScreen(page, 'permission-notifications');
+  await pressByKey(page, 'tracking.permissions.continue');
+  await setPermission(page, 'exactAlarms', 'blocked');
+  await captureScreen(page, 'permission-alarms');
+  await pressByKey(page, 'tracking.permissions.notNow');
   await captureScreen(page, 'permission-banner');
 });

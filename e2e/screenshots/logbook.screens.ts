@@ -1,5 +1,12 @@
-import { buildItem, createDriver, createManager, signInToDemo, syncItems } from '../support/api';
-import { captureScreen, pressByKey } from '../support/capture';
+import {
+  buildItem,
+  buildStatusChange,
+  createDriver,
+  createManager,
+  signInToDemo,
+  syncItems,
+} from '../support/api';
+import { captureScreen, pressByKey, translate } from '../support/capture';
 import {
   buildDay,
   choosePin,
@@ -9,7 +16,7 @@ import {
   typePin,
 } from '../support/logbook';
 import { drawSignature } from '../support/media';
-import { openApp, pressButton, setOnline, test } from '../support/phone';
+import { fillFields, openApp, pressButton, setOnline, test } from '../support/phone';
 
 function selectYesterday(page) {
   return page.getByRole('tab', { name: /\d/ }).nth(6).click();
@@ -85,6 +92,38 @@ test('a day with an edit and a violation', async ({ page }) => {
   await printSharedReport(page);
 });
 
+test('editing a signed day', async ({ page }) => {
+  await openApp(page, await createDriverWithEdit(await createManager()));
+  await pressByKey(page, 'common.tabs.Hours', 'tab');
+  await selectYesterday(page);
+  await pressByKey(page, 'logbook.certify.action');
+  await pressByKey(page, 'logbook.certify.action');
+  await captureScreen(page, 'hours-certify-invalid');
+  await drawSignature(page);
+  await pressByKey(page, 'logbook.certify.action');
+  await captureScreen(page, 'hours-signed');
+  await pressByKey(page, 'common.statuses.D');
+  await pressByKey(page, 'logbook.edit.addOffDuty');
+  await pressByKey(page, 'logbook.edit.save');
+  await captureScreen(page, 'hours-edit-invalid');
+  await fillFields(page, { [await translate(page, 'logbook.edit.reason')]: 'Was parked' });
+  await pressByKey(page, 'logbook.edit.save');
+  await captureScreen(page, 'hours-edit-over-gps');
+  await pressByKey(page, 'common.cancel');
+  await pressByKey(page, 'common.back');
+  await captureScreen(page, 'hours-edit-discard');
+});
+
+test('personal conveyance, offline', async ({ page }) => {
+  const driver = await createDriver(await createManager());
+  const details = { specialCategory: 'personalConveyance', note: 'To the motel' };
+  await syncItems(driver, [buildStatusChange(driver, 'OFF', 10, details)]);
+  await openApp(page, driver);
+  await setOnline(page, false);
+  await pressByKey(page, 'common.tabs.Hours', 'tab');
+  await captureScreen(page, 'hours-personal-conveyance-offline');
+});
+
 test("a driver's log for a manager", async ({ page }) => {
   const manager = await createManager();
   await createDriverWithEdit(manager);
@@ -98,13 +137,13 @@ test("a driver's log for a manager", async ({ page }) => {
 
 test('a new driver', async ({ page }) => {
   await openApp(page, await createDriver(await createManager()));
-  await scrollDown(page);
-  await captureScreen(page, 'home-prior-hours');
   await pressByKey(page, 'logbook.prior.enter');
   await captureScreen(page, 'prior-hours');
   await pressByKey(page, 'common.back');
   await pressByKey(page, 'common.tabs.Hours', 'tab');
   await captureScreen(page, 'hours-empty');
+  await pressByKey(page, 'report.title');
+  await captureScreen(page, 'report-empty');
 });
 
 test('the report and the officer lock, offline', async ({ page }) => {
@@ -119,4 +158,11 @@ test('the report and the officer lock, offline', async ({ page }) => {
   await pressByKey(page, 'report.unlock');
   await typePin(page, 'report.pin.label', '0000');
   await captureScreen(page, 'report-wrong-pin');
+  await pressByKey(page, 'report.pin.forgot');
+  await fillFields(page, { [await translate(page, 'auth.password')]: 'any password' });
+  await pressByKey(page, 'common.next');
+  await captureScreen(page, 'report-reset-pin-offline');
+  await pressByKey(page, 'common.close');
+  await pressButton(page, /911/);
+  await captureScreen(page, 'report-emergency');
 });
