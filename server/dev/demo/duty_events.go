@@ -34,7 +34,7 @@ var shiftSteps = []shiftStep{
 	{contract.DutyStatusD, 240, 0, ""},
 	{contract.DutyStatusON, 42, 1, "Fuel"},
 	{contract.DutyStatusD, 150, 1, ""},
-	{contract.DutyStatusOFF, 35, 2, "Lunch"},
+	{contract.DutyStatusOFF, 35, 2, "Break"},
 	{contract.DutyStatusD, 110, 2, ""},
 	{contract.DutyStatusON, 25, 3, "Post-trip"},
 	{contract.DutyStatusSB, 480, 3, ""},
@@ -46,7 +46,8 @@ var restDays = []int{4, 5, 11}
 
 func (seed *seeder) seedDutyEvents() {
 	for _, member := range seed.drivers {
-		isWestward := true
+		// The latest shift runs westward, as the assigned routes do.
+		isWestward := (historyDays-len(restDays))%2 == 0
 		for daysAgo := historyDays; daysAgo >= 0; daysAgo-- {
 			if lo.Contains(restDays, daysAgo) {
 				continue
