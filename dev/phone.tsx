@@ -27,4 +27,15 @@ const nativeServices = createFakeServices({
 const runtime = startRuntime(nativeServices, { apiUrl: `${window.location.origin}/api` });
 window.phone = { simulator, runtime };
 
+// A browser scrolls a clipped view to reveal a focused input, which displaces an opening sheet.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden') {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);
+
 createRoot(document.getElementById('app')!).render(<App runtime={runtime} />);
