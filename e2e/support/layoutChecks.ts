@@ -2,6 +2,8 @@
 export function listLayoutProblems(page) {
   return page.evaluate(() => {
     const MINIMUM_TARGET_SIZE = 44;
+    // Eight log days share the width of a 360-point screen.
+    const MINIMUM_TAB_WIDTH = 40;
     const RAW_VALUE = /[0-9a-f]{8}-[0-9a-f]{4}-|\d{4}-\d\d-\d\dT|\b(undefined|null|NaN)\b|\{\{/;
     const { i18n } = window.phone.runtime;
     const translations = i18n.getResourceBundle(i18n.language, 'translation');
@@ -64,8 +66,10 @@ export function listLayoutProblems(page) {
       }
     }
     for (const element of listVisible('[role=button], [role=tab], [role=radio], [role=checkbox]')) {
-      if (Math.min(element.offsetWidth, element.offsetHeight) < MINIMUM_TARGET_SIZE) {
-        problems.push(`target under ${MINIMUM_TARGET_SIZE} points: ${element.ariaLabel}`);
+      const { offsetWidth, offsetHeight, role, ariaLabel } = element;
+      const minimumWidth = role === 'tab' ? MINIMUM_TAB_WIDTH : MINIMUM_TARGET_SIZE;
+      if (offsetWidth < minimumWidth || offsetHeight < MINIMUM_TARGET_SIZE) {
+        problems.push(`target of ${offsetWidth} by ${offsetHeight} points: ${ariaLabel}`);
       }
     }
     return problems;

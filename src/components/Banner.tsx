@@ -30,11 +30,11 @@ export function Banner({ tone, icon, title, message, action, onDismiss }: Props)
     >
       <Icon name={icon} tone={tone} />
       <Column gap="none" fill>
-        <AppText variant="strong" tone={tone}>
+        <AppText variant="strong" tone={tone} maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         {message ? (
-          <AppText variant="caption" tone={tone}>
+          <AppText variant="caption" tone={tone} maxFontSizeMultiplier={1.3}>
             {message}
           </AppText>
         ) : null}

@@ -1,6 +1,6 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Violation } from '../../domain/hos/types';
 import { getSigning } from '../../domain/logbook/certification';
 import type { LogRecords } from '../../domain/logbook/logRecords';
@@ -45,17 +45,8 @@ export function DayStrip({
   const { colors } = useTheme();
   const { timezone } = useAccount().fleet;
   const format = useFormat();
-  const stripRef = useRef<ScrollView>(null);
   return (
-    <ScrollView
-      ref={stripRef}
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => stripRef.current?.scrollToEnd({ animated: false })}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <Row gap="none" role="tablist" style={styles.strip}>
       {dates.map(date => {
         const isSelected = date === selectedDate;
         const { state } = getSigning(records, date, timezone);
@@ -99,17 +90,16 @@ export function DayStrip({
           </Touchable>
         );
       })}
-    </ScrollView>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -spacing.md },
-  content: { flexGrow: 1, paddingHorizontal: 3 },
+  // It reaches into the card's padding, so that all eight days stay in view and wide enough to press.
+  strip: { marginHorizontal: -9 },
   day: {
     flex: 1,
-    // Eight days fit a 390-point screen at this width. A narrower one scrolls.
-    minWidth: 44,
+    minWidth: 0,
     alignItems: 'center',
     paddingVertical: spacing.xs,
     borderRadius: radii.input,

@@ -65,7 +65,7 @@ export function DrivingScreen({ onDismiss }: { onDismiss(): void }): ReactNode {
               { backgroundColor: colors.card, borderColor: colors.border },
             ]}
           >
-            <AppText variant="heading" align="center">
+            <AppText variant="heading" align="center" maxFontSizeMultiplier={1.2}>
               {t('hours.changeStatus')}
             </AppText>
           </Touchable>

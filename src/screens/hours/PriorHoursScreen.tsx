@@ -101,7 +101,7 @@ export function PriorHoursScreen(): ReactNode {
       <Card gap="sm">
         <Row gap="sm" justify="flex-end" aria-hidden>
           {UNITS.map(unit => (
-            <AppText key={unit} variant="label" style={styles.input}>
+            <AppText key={unit} variant="label" maxFontSizeMultiplier={1.3} style={styles.input}>
               {t(`logbook.prior.${unit}`)}
             </AppText>
           ))}

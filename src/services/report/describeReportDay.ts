@@ -106,7 +106,10 @@ export function describeReportDay(log: DayLog, context: ReportContext): ReportDa
       { label: 'USDOT', value: fleet.usdotNumber || BLANK },
       {
         label: 'Truck · trailer',
-        value: joinDetails(listTruckNames(log, vehicles).join(', ') || BLANK, trailer ?? BLANK),
+        value: joinDetails(
+          listTruckNames(log, vehicles).join(', ') || 'No truck',
+          trailer ?? 'no trailer',
+        ),
       },
       {
         label: 'Miles driven',

@@ -47,6 +47,7 @@ export function ReportBody({ dates }: { dates: LogDate[] }): ReactNode {
           variant="heading"
           role="heading"
           align="center"
+          maxFontSizeMultiplier={1.2}
           style={styles.date}
         >{`${dateLabel} · ${dayIndex + 1} of ${dates.length}`}</AppText>
         <IconButton

@@ -22,7 +22,7 @@ export function ReportFields({ fields }: { fields: ReportField[] }): ReactNode {
           ]}
         >
           <AppText variant="caption">{label}</AppText>
-          <AppText variant="heading" style={styles.value}>
+          <AppText variant="heading" maxFontSizeMultiplier={1.3} style={styles.value}>
             {value}
           </AppText>
         </View>

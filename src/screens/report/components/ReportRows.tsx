@@ -27,10 +27,14 @@ export function ReportRows({ rows }: { rows: ReportRow[] }): ReactNode {
             align="flex-start"
             style={[styles.row, { borderColor }]}
           >
-            <AppText variant="heading" style={[styles.time, textStyle]}>
+            <AppText variant="heading" maxFontSizeMultiplier={1.2} style={[styles.time, textStyle]}>
               {row.time}
             </AppText>
-            <AppText variant="heading" style={[styles.status, textStyle]}>
+            <AppText
+              variant="heading"
+              maxFontSizeMultiplier={1.2}
+              style={[styles.status, textStyle]}
+            >
               {row.status}
             </AppText>
             <Column gap="none" fill>
@@ -52,7 +56,7 @@ export function ReportRows({ rows }: { rows: ReportRow[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm, borderBottomWidth: 1 },
-  time: { minWidth: 88, flexShrink: 0 },
+  time: { minWidth: 92, flexShrink: 0 },
   status: { minWidth: 42, flexShrink: 0 },
   location: { fontSize: 17, lineHeight: 23 },
   struck: { textDecorationLine: 'line-through' },
