@@ -1,5 +1,5 @@
 import { callApi, createDriver, createManager, PASSWORD, signInToDemo } from '../support/api';
-import { captureScreen, interceptApi, pressByKey } from '../support/capture';
+import { captureQueryStates, captureScreen, pressByKey, translate } from '../support/capture';
 import { openApp, pressButton, setOnline, test } from '../support/phone';
 
 test('Today and a driver', async ({ page }) => {
@@ -14,21 +14,59 @@ test('Today and a driver', async ({ page }) => {
     await pressByKey(page, `drivers.sections.${section}`, 'tab');
     await captureScreen(page, `driver-${section}`);
   }
-  await pressByKey(page, 'drivers.export');
+  await pressByKey(page, 'drivers.manage');
+  await captureScreen(page, 'driver-access');
+  await pressByKey(page, 'console.members.deactivate.label');
+  await captureScreen(page, 'driver-deactivate');
+});
+
+test("a driver's records before they load", async ({ page }) => {
+  await openApp(page, await signInToDemo('Dana'));
+  await pressByKey(page, 'common.tabs.Console', 'tab');
+  await captureQueryStates(page, 'driver-logs', '/drivers/*/log?*', () =>
+    pressButton(page, /^Luis Torres/),
+  );
+  await pressByKey(page, 'logbook.manager.showEvents');
+  await captureScreen(page, 'driver-log-events');
+  await captureQueryStates(page, 'driver-safety', '/drivers/*/safety', () =>
+    pressByKey(page, 'drivers.sections.safety', 'tab'),
+  );
+});
+
+test('the audit export', async ({ page }) => {
+  await openApp(page, await signInToDemo('Dana'));
+  await pressByKey(page, 'common.tabs.Settings', 'tab');
+  await pressByKey(page, 'audit.title');
+  await pressByKey(page, 'audit.submit');
+  await captureScreen(page, 'audit-export-invalid');
+  await pressByKey(page, 'audit.drivers');
+  await pressByKey(page, 'common.drivers.all', 'checkbox');
+  await captureScreen(page, 'audit-export-drivers');
+  await pressByKey(page, 'common.done');
   await captureScreen(page, 'audit-export');
+  await setOnline(page, false);
+  await pressByKey(page, 'audit.submit');
+  await captureScreen(page, 'audit-export-offline');
 });
 
 test('inviting drivers', async ({ page }) => {
   await openApp(page, await signInToDemo('Dana'));
   await pressByKey(page, 'common.tabs.Console', 'tab');
-  await pressByKey(page, 'console.invite.open');
+  await captureQueryStates(page, 'invite', '/fleet/invite-code', () =>
+    pressByKey(page, 'console.invite.open'),
+  );
   await captureScreen(page, 'invite');
+  await pressByKey(page, 'console.invite.replace');
+  await captureScreen(page, 'invite-replace');
 });
 
 test('a new fleet', async ({ page }) => {
-  await openApp(page, await createManager());
+  const manager = await createManager();
+  await captureQueryStates(page, 'today', '/fleet/today', () => openApp(page, manager));
   await captureScreen(page, 'today-setup');
-  await pressByKey(page, 'common.tabs.Console', 'tab');
+  await captureQueryStates(page, 'drivers', '/fleet/driver-statuses', () =>
+    pressByKey(page, 'common.tabs.Console', 'tab'),
+  );
   await captureScreen(page, 'drivers-empty');
 });
 
@@ -44,19 +82,10 @@ test('a quiet fleet with a deleted driver', async ({ page }) => {
   await captureScreen(page, 'drivers-former');
   await pressButton(page, /^Sam Boyd/);
   await captureScreen(page, 'driver-deleted');
-});
-
-test('Today loading, then Drivers offline', async ({ page }) => {
-  await interceptApi(page, '/fleet/today', 'hold');
-  await openApp(page, await createManager());
-  await captureScreen(page, 'today-loading');
-  await setOnline(page, false);
-  await pressByKey(page, 'common.tabs.Console', 'tab');
-  await captureScreen(page, 'drivers-offline');
-});
-
-test('Today after an error', async ({ page }) => {
-  await interceptApi(page, '/fleet/today', 'fail');
-  await openApp(page, await createManager());
-  await captureScreen(page, 'today-error');
+  await pressByKey(page, 'common.back');
+  await pressButton(page, /^María Fernanda/);
+  await captureScreen(page, 'driver-new');
+  await pressByKey(page, 'common.back');
+  await page.getByPlaceholder(await translate(page, 'console.members.search')).fill('Zed');
+  await captureScreen(page, 'drivers-no-matches');
 });
