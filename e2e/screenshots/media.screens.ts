@@ -1,11 +1,21 @@
-import { signInToDemo } from '../support/api';
-import { captureScreen, pressByKey, translate } from '../support/capture';
+import { createDriver, createManager, signInToDemo } from '../support/api';
+import { captureScreen, interceptApi, pressByKey, translate } from '../support/capture';
 import { drawStroke, pressShutter } from '../support/media';
 import { openApp, pressButton, setOnline, setPermission, test } from '../support/phone';
+import { holdSos } from '../support/sos';
+import { assignWorkflow } from '../support/work';
+
+async function openTile(page, label, kind) {
+  const manager = await createManager();
+  const driver = await createDriver(manager);
+  await assignWorkflow(manager, driver, { [label]: kind });
+  await openApp(page, driver);
+  await pressByKey(page, 'tasks.title');
+  await pressButton(page, /^Deliver load 4471/);
+}
 
 test('the camera and its permission', async ({ page }) => {
-  await openApp(page, await signInToDemo('Maya'));
-  // The demo fleet is shared, so the photo must not reach the server.
+  await openApp(page, await createDriver(await createManager()));
   await setOnline(page, false);
   await setPermission(page, 'camera', 'blocked');
   await pressByKey(page, 'common.tabs.Messages', 'tab');
@@ -25,12 +35,24 @@ test('the camera and its permission', async ({ page }) => {
 });
 
 test('the signature pad', async ({ page }) => {
-  await openApp(page, await signInToDemo('Maya'));
-  await pressByKey(page, 'common.tabs.Hours', 'tab');
-  await pressByKey(page, 'logbook.certify.action');
+  await openTile(page, 'Receiver signature', 'signature');
   await pressByKey(page, 'media.signature.sign');
   await drawStroke(page);
   await captureScreen(page, 'signature-pad');
+  await holdSos(page);
+  await captureScreen(page, 'signature-pad-sos');
+});
+
+test('the scanner', async ({ page }) => {
+  await openTile(page, 'Scan the seal', 'scan');
+  await pressByKey(page, 'tasks.workflow.scan');
+  await captureScreen(page, 'scanner');
+});
+
+test('a photo field with the camera denied', async ({ page }) => {
+  await openTile(page, 'Photo of the cargo', 'photo');
+  await setPermission(page, 'camera', 'blocked');
+  await captureScreen(page, 'photo-field-denied');
 });
 
 test('the image viewer', async ({ page }) => {
@@ -39,4 +61,12 @@ test('the image viewer', async ({ page }) => {
   await pressButton(page, /^Backing into a dock/);
   await pressButton(page, 'Get out and look');
   await captureScreen(page, 'image-viewer');
+});
+
+test('an image that does not download', async ({ page }) => {
+  await interceptApi(page, '/files/*', 'fail');
+  await openApp(page, await signInToDemo('Maya'));
+  await pressByKey(page, 'training.title');
+  await pressButton(page, /^Backing into a dock/);
+  await captureScreen(page, 'image-error');
 });
