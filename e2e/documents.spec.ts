@@ -1,4 +1,5 @@
 import { callApi, createDriver, createManager } from './support/api';
+import { openAssignSection } from './support/assign';
 import { interceptApi } from './support/capture';
 import { buildSampleFile, chooseFile, createFile, pickFile } from './support/media';
 import {
@@ -7,21 +8,13 @@ import {
   findText,
   getSimulatorState,
   openApp,
-  openTab,
   pressButton,
   setOnline,
   test,
 } from './support/phone';
 
-async function openDocuments(page, manager) {
-  await openApp(page, manager);
-  await openTab(page, 'Console');
-  await openTab(page, 'Assign');
-  await openTab(page, 'Documents');
-}
-
 async function openDocumentForm(page, manager) {
-  await openDocuments(page, manager);
+  await openAssignSection(page, manager, 'documents');
   await pressButton(page, 'Add a document');
 }
 
@@ -86,7 +79,7 @@ test("a deleted document leaves the driver's list", async ({ page, secondPage })
   await openApp(secondPage, await createDriver(manager));
   await pressButton(secondPage, 'Documents');
   await pressButton(secondPage, 'Download all');
-  await openDocuments(page, manager);
+  await openAssignSection(page, manager, 'documents');
 
   await pressButton(page, 'Delete Permit');
   await pressButton(page, 'Delete');
@@ -102,4 +95,23 @@ test('a form that is submitted during its upload says to wait', async ({ page })
   await pressButton(page, 'Share document');
 
   await expect(findText(page, 'Wait for the upload to finish.')).toBeVisible();
+});
+
+test('a suggested title follows a replaced file', async ({ page }) => {
+  await openDocumentForm(page, await createManager());
+  await pickFile(page, 'image');
+
+  await pressButton(page, 'Remove file');
+  await pickFile(page, 'pdf');
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Insurance');
+});
+
+test('a typed title stays when a file is chosen', async ({ page }) => {
+  await openDocumentForm(page, await createManager());
+  await fillFields(page, { Title: 'Cab card' });
+
+  await pickFile(page, 'pdf');
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Cab card');
 });

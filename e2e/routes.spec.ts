@@ -6,6 +6,7 @@ import {
   createManager,
   syncItems,
 } from './support/api';
+import { openAssignSection } from './support/assign';
 import {
   chooseOption,
   expect,
@@ -13,7 +14,6 @@ import {
   findText,
   getSimulatorState,
   openApp,
-  openTab,
   pressButton,
   setGps,
   setOnline,
@@ -38,15 +38,8 @@ async function createFleetWithRoute(stops = [ELK_CITY, AMARILLO]) {
   return { manager, driver, fetchRoute: () => callApi(manager, 'GET', `/routes/${id}`) };
 }
 
-async function openManagerRoutes(page, manager) {
-  await openApp(page, manager);
-  await openTab(page, 'Console');
-  await openTab(page, 'Assign');
-  await openTab(page, 'Routes');
-}
-
 async function openBuilder(page, manager) {
-  await openManagerRoutes(page, manager);
+  await openAssignSection(page, manager, 'routes');
   await pressButton(page, 'New route');
 }
 
@@ -142,7 +135,7 @@ test('a map tap becomes a stop that can be saved', async ({ page }) => {
 
 test('the server shortens an order that backtracks', async ({ page }) => {
   const { manager } = await createFleetWithRoute([TULSA, ELK_CITY, AMARILLO]);
-  await openManagerRoutes(page, manager);
+  await openAssignSection(page, manager, 'routes');
   await pressButton(page, /^Load 4471/);
   await pressButton(page, 'Copy route');
   await pressButton(page, 'Move Amarillo DC up');
@@ -160,7 +153,7 @@ test('a manager edits an assigned route, and the driver sees the new stops', asy
   const { manager, driver } = await createFleetWithRoute();
   await openApp(secondPage, driver);
   await expect(findText(secondPage, 'Next stop: Elk City fuel')).toBeVisible();
-  await openManagerRoutes(page, manager);
+  await openAssignSection(page, manager, 'routes');
   await pressButton(page, /^Load 4471/);
 
   await pressButton(page, 'Edit route');
@@ -177,7 +170,7 @@ test('a manager edits an assigned route, and the driver sees the new stops', asy
 
 test('an edit is refused once the driver has started the route', async ({ page }) => {
   const { manager, driver, fetchRoute } = await createFleetWithRoute();
-  await openManagerRoutes(page, manager);
+  await openAssignSection(page, manager, 'routes');
   await pressButton(page, /^Load 4471/);
   await pressButton(page, 'Edit route');
   await pressButton(page, 'Review timeline');
@@ -203,7 +196,7 @@ test('Navigate warns once, starts the route and opens the maps app', async ({ pa
 
 test('GPS marks an arrival, and the manager sees it live', async ({ page, secondPage }) => {
   const { manager, driver } = await createFleetWithRoute();
-  await openManagerRoutes(secondPage, manager);
+  await openAssignSection(secondPage, manager, 'routes');
   await pressButton(secondPage, /^Load 4471/);
   await openNextStop(page, driver);
   await pressButton(page, 'Navigate');
@@ -289,7 +282,7 @@ test("a canceled route leaves the driver's Home", async ({ page, secondPage }) =
   const { manager, driver } = await createFleetWithRoute();
   await openApp(secondPage, driver);
   await expect(findText(secondPage, 'Next stop: Elk City fuel')).toBeVisible();
-  await openManagerRoutes(page, manager);
+  await openAssignSection(page, manager, 'routes');
   await pressButton(page, /^Load 4471/);
 
   await pressButton(page, 'Cancel route');

@@ -1,4 +1,5 @@
 import { callApi, createDriver, createManager } from './support/api';
+import { openAssignSection } from './support/assign';
 import { createFile, pickFile } from './support/media';
 import {
   chooseOption,
@@ -44,17 +45,10 @@ async function openLesson(page, manager, content) {
     (await callApi(manager, 'GET', `/training/modules/${moduleId}`)).results[0].progress;
 }
 
-async function openLibrary(page, manager) {
-  await openApp(page, manager);
-  await openTab(page, 'Console');
-  await openTab(page, 'Assign');
-  await openTab(page, 'Training');
-}
-
 test('a manager builds a module and assigns it to every driver', async ({ page }) => {
   const manager = await createManager();
   const [driver] = [await createDriver(manager), await createDriver(manager, 'Dev Okafor')];
-  await openLibrary(page, manager);
+  await openAssignSection(page, manager, 'training');
   await pressButton(page, 'New module');
   await fillFields(page, { Title: 'Backing', Heading: 'Use a spotter', Text: 'Agree on signals.' });
   await pressButton(page, 'Add a card');
@@ -147,7 +141,7 @@ test("a driver's page shows their training, and opens a module's results", async
 test("a withdrawn module leaves the driver's phone", async ({ page, secondPage }) => {
   const manager = await createManager();
   await openLesson(secondPage, manager, {});
-  await openLibrary(page, manager);
+  await openAssignSection(page, manager, 'training');
   await pressButton(page, /^Backing/);
 
   await pressButton(page, /^Maya Reyes/);

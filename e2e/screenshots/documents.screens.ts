@@ -1,14 +1,8 @@
 import { createDriver, createManager, signInToDemo } from '../support/api';
+import { openAssignSection } from '../support/assign';
 import { captureQueryStates, captureScreen, interceptApi, pressByKey } from '../support/capture';
 import { buildSampleFile, chooseFile, pickFile } from '../support/media';
 import { openApp, pressButton, setOnline, test } from '../support/phone';
-
-async function openManagerDocuments(page, manager) {
-  await openApp(page, manager);
-  await pressByKey(page, 'common.tabs.Console', 'tab');
-  await pressByKey(page, 'console.tabs.assign', 'tab');
-  await pressByKey(page, 'console.assignSections.documents', 'tab');
-}
 
 async function openDriverDocuments(page, driver) {
   await openApp(page, driver);
@@ -33,7 +27,7 @@ test("a driver's documents before they load", async ({ page }) => {
 });
 
 test("a manager's documents", async ({ page }) => {
-  await openManagerDocuments(page, await signInToDemo('Dana'));
+  await openAssignSection(page, await signInToDemo('Dana'), 'documents');
   await captureScreen(page, 'assign-documents');
   await pressButton(page, /. Cab card/);
   await captureScreen(page, 'document-delete');
@@ -42,13 +36,13 @@ test("a manager's documents", async ({ page }) => {
 test("a manager's documents before they load", async ({ page }) => {
   const manager = await createManager();
   await captureQueryStates(page, 'assign-documents', '/documents', () =>
-    openManagerDocuments(page, manager),
+    openAssignSection(page, manager, 'documents'),
   );
   await captureScreen(page, 'assign-documents-empty');
 });
 
 test('the document form', async ({ page }) => {
-  await openManagerDocuments(page, await createManager());
+  await openAssignSection(page, await createManager(), 'documents');
   await pressByKey(page, 'documents.add');
   await pressByKey(page, 'documents.oneDriver', 'radio');
   await pressByKey(page, 'documents.submit');

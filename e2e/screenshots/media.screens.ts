@@ -32,6 +32,11 @@ test('the camera and its permission', async ({ page }) => {
   await pressByKey(page, 'sync.title');
   await page.getByText(await translate(page, 'media.queue.waiting', { count: 1 })).waitFor();
   await captureScreen(page, 'sync-uploads');
+  const refusal = { code: 'file_too_large', message: 'intercepted', fieldErrors: [] };
+  await page.route('**/api/files?*', route => route.fulfill({ status: 413, json: refusal }));
+  await setOnline(page, true);
+  await page.getByText(await translate(page, 'media.queue.rejected')).waitFor();
+  await captureScreen(page, 'sync-uploads-rejected');
 });
 
 test('the signature pad', async ({ page }) => {

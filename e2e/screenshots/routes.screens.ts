@@ -1,4 +1,5 @@
 import { callApi, createDriver, createManager, signInToDemo } from '../support/api';
+import { openAssignSection } from '../support/assign';
 import { captureQueryStates, captureScreen, pressByKey, translate } from '../support/capture';
 import {
   chooseOption,
@@ -9,13 +10,6 @@ import {
   setPermission,
   test,
 } from '../support/phone';
-
-async function openManagerRoutes(page, manager) {
-  await openApp(page, manager);
-  await pressByKey(page, 'common.tabs.Console', 'tab');
-  await pressByKey(page, 'console.tabs.assign', 'tab');
-  await pressByKey(page, 'console.assignSections.routes', 'tab');
-}
 
 async function openDriverRoutes(page, driver) {
   await openApp(page, driver);
@@ -90,7 +84,7 @@ test("a driver's routes before they load", async ({ page }) => {
 });
 
 test("a manager's routes", async ({ page }) => {
-  await openManagerRoutes(page, await signInToDemo('Dana'));
+  await openAssignSection(page, await signInToDemo('Dana'), 'routes');
   await captureScreen(page, 'assign-routes');
   await pressButton(page, /^Load 4471/);
   await captureScreen(page, 'route-progress');
@@ -100,7 +94,7 @@ test("a manager's routes", async ({ page }) => {
   await pressByKey(page, 'routes.copy');
   await pressByKey(page, 'common.roles.driver');
   await chooseOption(page, 'Hana Kim');
-  await pressByKey(page, 'routes.saved.title');
+  await pressByKey(page, 'routes.saved.action');
   await captureScreen(page, 'route-saved-stops');
   await pressButton(page, 'Lubbock cotton mill');
   await pressByKey(page, 'routes.builder.review');
@@ -109,7 +103,7 @@ test("a manager's routes", async ({ page }) => {
 });
 
 test('editing an assigned route', async ({ page }) => {
-  await openManagerRoutes(page, await signInToDemo('Dana'));
+  await openAssignSection(page, await signInToDemo('Dana'), 'routes');
   await pressButton(page, /^Backhaul to Tulsa/);
   await captureScreen(page, 'route-progress-assigned');
   await pressByKey(page, 'routes.edit');
@@ -128,14 +122,14 @@ test('editing an assigned route', async ({ page }) => {
 test("a manager's routes before they load", async ({ page }) => {
   const manager = await createManager();
   await captureQueryStates(page, 'assign-routes', '/routes?*', () =>
-    openManagerRoutes(page, manager),
+    openAssignSection(page, manager, 'routes'),
   );
   await captureScreen(page, 'assign-routes-empty');
 });
 
 test("a route's progress before it loads, and after it is canceled", async ({ page }) => {
   const { manager, cancelRoute } = await createFleetWithRoute();
-  await openManagerRoutes(page, manager);
+  await openAssignSection(page, manager, 'routes');
   await captureQueryStates(page, 'route-progress', '/routes/*', () =>
     pressButton(page, /^Load 4502/),
   );
@@ -146,12 +140,12 @@ test("a route's progress before it loads, and after it is canceled", async ({ pa
 });
 
 test('an empty route builder', async ({ page }) => {
-  await openManagerRoutes(page, await createManager());
+  await openAssignSection(page, await createManager(), 'routes');
   await pressByKey(page, 'routes.builder.title');
   await pressByKey(page, 'routes.builder.review');
   await captureScreen(page, 'route-builder-invalid');
   await captureQueryStates(page, 'route-saved-stops', '/saved-stops', () =>
-    pressByKey(page, 'routes.saved.title'),
+    pressByKey(page, 'routes.saved.action'),
   );
   await captureScreen(page, 'route-saved-stops-empty');
   await pressByKey(page, 'routes.stopForm.addTitle');

@@ -1,4 +1,5 @@
 import { callApi, createDriver, createManager, signInToDemo } from '../support/api';
+import { openAssignSection } from '../support/assign';
 import { captureQueryStates, captureScreen, pressByKey, translate } from '../support/capture';
 import { createFile } from '../support/media';
 import { chooseOption, openApp, pressButton, setOnline, test } from '../support/phone';
@@ -22,13 +23,6 @@ const QUIZ = [
     explanation: 'A damaged strap does not hold its rated load.',
   },
 ];
-
-async function openLibrary(page, manager) {
-  await openApp(page, manager);
-  await pressByKey(page, 'common.tabs.Console', 'tab');
-  await pressByKey(page, 'console.tabs.assign', 'tab');
-  await pressByKey(page, 'console.assignSections.training', 'tab');
-}
 
 async function openTraining(page, driver) {
   await openApp(page, driver);
@@ -109,7 +103,7 @@ test('a withdrawn lesson', async ({ page }) => {
 });
 
 test("a manager's training", async ({ page }) => {
-  await openLibrary(page, await signInToDemo('Dana'));
+  await openAssignSection(page, await signInToDemo('Dana'), 'training');
   await captureScreen(page, 'assign-training');
   await pressButton(page, /^Hours of Service basics/);
   await captureScreen(page, 'module-results');
@@ -137,7 +131,7 @@ test("a manager's library before it loads", async ({ page }) => {
     await callApi(manager, 'DELETE', `/training/modules/${id}`);
   }
   await captureQueryStates(page, 'assign-training', '/training/modules', () =>
-    openLibrary(page, manager),
+    openAssignSection(page, manager, 'training'),
   );
   await captureScreen(page, 'assign-training-empty');
   await pressByKey(page, 'training.library.add');
@@ -150,7 +144,7 @@ test("a manager's library before it loads", async ({ page }) => {
 });
 
 test('a module before it loads', async ({ page }) => {
-  await openLibrary(page, await createManager());
+  await openAssignSection(page, await createManager(), 'training');
   await captureQueryStates(page, 'module', '/training/modules/*', () =>
     pressButton(page, /^Hours of Service basics/),
   );

@@ -19,6 +19,8 @@ export type Formatters = {
   time(instant: Instant): string;
   /** Mon, Jan 11 */
   date(instant: Instant): string;
+  /** Jan 11, 2027, for what stays listed for years. */
+  dateWithYear(instant: Instant): string;
   /** Jan 11, 2:12 PM */
   dateTime(instant: Instant): string;
   /** The time alone today, and with its weekday on another day. */
@@ -64,6 +66,8 @@ export function createFormatters({
   const formatters: Formatters = {
     time: instant => formatInstant(instant, timeOptions),
     date: instant => formatInstant(instant, LOG_DATE_STYLES.full),
+    dateWithYear: instant =>
+      formatInstant(instant, { ...LOG_DATE_STYLES.monthDay, year: 'numeric' }),
     dateTime: instant => formatInstant(instant, { ...LOG_DATE_STYLES.monthDay, ...timeOptions }),
     nearbyTime: (instant, now) =>
       getLogDate(toSeconds(instant), timezone) === getLogDate(now, timezone)

@@ -117,7 +117,7 @@ export function UploadField(props: Props): ReactNode {
         <DashedButton
           icon="cloud-upload-outline"
           label={t('media.upload.choose')}
-          hint={accept.map(kind => t(`media.upload.limits.${kind}`)).join(' · ')}
+          hint={accept.map(kind => t(`media.upload.limits.${kind}`)).join('\n')}
           size="regular"
           hasError={Boolean(error ?? errorText)}
           onPress={pickAndUpload}

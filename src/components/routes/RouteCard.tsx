@@ -51,14 +51,14 @@ export function RouteCard({ route, driverName, timezone, onPress }: Props): Reac
                   isArrived={Boolean(stop.arrivedAt)}
                   isNext={stop === nextStop}
                 />
-                <Column fill>
-                  <AppText variant={stop === nextStop ? 'strong' : 'body'} numberOfLines={1}>
-                    {stop.name}
-                  </AppText>
-                </Column>
-                <AppText variant="caption" color="muted" isNumeric>
-                  {time && format.nearbyTime(time, now)}
-                </AppText>
+                <Row fill wrap gap="xs" justify="space-between">
+                  <AppText variant={stop === nextStop ? 'strong' : 'body'}>{stop.name}</AppText>
+                  {time && (
+                    <AppText variant="caption" color="muted" isNumeric>
+                      {format.nearbyTime(time, now)}
+                    </AppText>
+                  )}
+                </Row>
               </Row>
             );
           })}

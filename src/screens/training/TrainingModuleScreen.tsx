@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AssignedModule, QuizResult } from '../../api/generated/endpoints';
@@ -69,6 +69,7 @@ export function TrainingModuleScreen({
   route,
 }: StaticScreenProps<TrainingModuleParams>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useAssignedModules();
   const module = query.currentData?.find(({ id }) => id === route.params.moduleId);
   if (module) {
@@ -79,7 +80,17 @@ export function TrainingModuleScreen({
   return (
     <Screen header={<StackHeader title={t('training.title')} />}>
       <QueryView query={{ ...query, currentData: isListFresh ? query.currentData : undefined }}>
-        {() => <EmptyState icon="school-outline" tone="neutral" title={t('training.goneTitle')} />}
+        {() => (
+          <EmptyState
+            icon="school-outline"
+            tone="neutral"
+            title={t('training.goneTitle')}
+            action={{
+              label: t('training.goneAction'),
+              onPress: () => navigation.navigate('Training', undefined, { pop: true }),
+            }}
+          />
+        )}
       </QueryView>
     </Screen>
   );

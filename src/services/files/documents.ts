@@ -11,11 +11,7 @@ export async function saveDocument(
   services: UserServices,
   { fileId }: FleetDocument,
 ): Promise<LocalFile> {
-  const file = await loadFile(services, fileId).catch((error: unknown) => {
-    throw isConnectionError(error)
-      ? createApiError('document_not_downloaded', `File ${fileId} is not on the phone`)
-      : error;
-  });
+  const file = await loadFile(services, fileId);
   if (!file.isDocument && services.store.getState().session.account?.user.role === 'driver') {
     await updateFile(services, { ...file, isDocument: true });
   }
@@ -23,7 +19,12 @@ export async function saveDocument(
 }
 
 export async function openDocument(services: UserServices, document: FleetDocument): Promise<void> {
-  const source = await getFileSource(services, await saveDocument(services, document));
+  const file = await saveDocument(services, document).catch((error: unknown) => {
+    throw isConnectionError(error)
+      ? createApiError('document_not_downloaded', `File ${document.fileId} is not on the phone`)
+      : error;
+  });
+  const source = await getFileSource(services, file);
   await services.native
     .viewDocument({ ...source, title: document.title })
     .catch((error: unknown) => {

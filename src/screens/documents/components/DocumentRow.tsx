@@ -8,6 +8,7 @@ import { Column, Row } from '../../../components/Layout';
 import { TintedIcon } from '../../../components/TintedIcon';
 import { Touchable } from '../../../components/Touchable';
 import { formatFileSize } from '../../../domain/files';
+import { joinDetails } from '../../../domain/text';
 import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useUserServices } from '../../../hooks/useServices';
@@ -24,11 +25,11 @@ export function DocumentRow({ document, status, children }: Props): ReactNode {
   const services = useUserServices();
   const { run, isRunning } = useAction();
   const isPdf = document.mimeType === 'application/pdf';
-  const details = [
+  const details = joinDetails(
     t(isPdf ? 'documents.kinds.pdf' : 'documents.kinds.image'),
     formatFileSize(document.sizeBytes),
-    format.date(document.createdAt),
-  ].join(' · ');
+    format.dateWithYear(document.createdAt),
+  );
   const { label, icon, tone }: Status = isRunning
     ? { label: t('documents.downloading'), icon: 'hourglass-outline', tone: 'info' }
     : status;

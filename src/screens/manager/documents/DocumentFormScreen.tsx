@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateDocumentMutation } from '../../../api/generated/endpoints';
@@ -52,10 +52,13 @@ export function DocumentFormScreen(): ReactNode {
     leaveScreen();
   });
 
+  // A suggested title follows the file. A typed one stays.
+  const suggestedTitleRef = useRef('');
   const handleFileChange = (uploadedFile?: UploadedFile): void => {
     file.field.onChange(uploadedFile ?? null);
-    if (uploadedFile && !form.getValues('title')) {
-      form.setValue('title', suggestTitle(uploadedFile.name), { shouldValidate: true });
+    if (uploadedFile && ['', suggestedTitleRef.current].includes(form.getValues('title'))) {
+      suggestedTitleRef.current = suggestTitle(uploadedFile.name);
+      form.setValue('title', suggestedTitleRef.current, { shouldValidate: true });
     }
   };
   return (

@@ -32,7 +32,7 @@ export function DriverRouteView({ route }: { route: Route }): ReactNode {
 
   const footer = nextStop && (
     <>
-      <AppText variant="label" color="muted" numberOfLines={1}>
+      <AppText variant="label" color="muted" numberOfLines={2}>
         {t('routes.nextStop.title', { name: nextStop.name })}
       </AppText>
       <StopButtons stop={nextStop} actions={actions} />

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TrainingProgress } from '../../../api/generated/endpoints';
-import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
-import { Touchable } from '../../../components/Touchable';
 import { getTrainingStatus, type TrainingStatus } from '../../../domain/training';
 import type { Tone } from '../../../theme/tokens';
-import { describeStatus } from '../describeTraining';
 
 const TONES: Record<TrainingStatus, Tone> = {
   notStarted: 'neutral',
@@ -23,7 +20,7 @@ type Props = {
   onPress?(): void;
 };
 
-/** One driver's state in one module. Without `leading`, it shows the module's icon. */
+/** One driver's state in one module. Without `leading`, it shows the module's icon, and no chip until the module is started. */
 export function ProgressRow({ title, subtitle, progress, leading, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const status = getTrainingStatus(progress);
@@ -32,25 +29,18 @@ export function ProgressRow({ title, subtitle, progress, leading, onPress }: Pro
   const label =
     isPassed && scorePct !== undefined
       ? t('training.passedWithScore', { scorePct })
-      : describeStatus(t, progress);
+      : t(`training.statuses.${status}`, { scorePct });
   const moduleIcon = isPassed ? 'ribbon-outline' : 'school-outline';
-  const row = (
+  const isChipHidden = status === 'notStarted' && !leading;
+  return (
     <ListRow
       title={title}
       subtitle={subtitle}
+      chip={isChipHidden ? undefined : { label, tone: TONES[status] }}
       leading={leading}
       icon={leading ? undefined : moduleIcon}
       tone={isPassed ? 'success' : 'violet'}
-      trailing={
-        <Chip label={label} tone={TONES[status]} icon={isPassed ? 'checkmark' : undefined} />
-      }
+      onPress={onPress}
     />
-  );
-  return onPress ? (
-    <Touchable accessibilityLabel={`${title}, ${subtitle}, ${label}`} onPress={() => onPress()}>
-      {row}
-    </Touchable>
-  ) : (
-    row
   );
 }

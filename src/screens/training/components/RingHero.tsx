@@ -27,7 +27,7 @@ export function RingHero({
     <HeroCard>
       <Row gap="lg">
         <ProgressRing
-          size={96}
+          size={104}
           strokeWidth={9}
           fraction={fraction}
           color={isWarning ? 'heroWarning' : 'heroSuccess'}

@@ -80,7 +80,7 @@ export function StopsField({ stops, errorText, onChange }: Props): ReactNode {
             size="compact"
             variant="secondary"
             icon="bookmark-outline"
-            label={t('routes.saved.title')}
+            label={t('routes.saved.action')}
             onPress={() => setSheet({ kind: 'saved' })}
           />
           <Button
