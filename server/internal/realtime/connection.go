@@ -15,9 +15,9 @@ const (
 	maximumMessageBytes = 128
 	writeTimeout        = 10 * time.Second
 	// The server also sends protocol pings, because a phone in the background stops its own timers.
-	pingInterval          = 30 * time.Second
-	readTimeout           = 75 * time.Second
-	authorizationInterval = 5 * time.Minute
+	pingInterval                 = 30 * time.Second
+	readTimeout                  = 75 * time.Second
+	defaultAuthorizationInterval = 5 * time.Minute
 )
 
 // Subscriber is the authenticated user of a socket.
@@ -51,7 +51,7 @@ func (hub *Hub) Serve(socket *websocket.Conn, subscriber Subscriber) {
 	member.enqueueEvent(readyEvent)
 
 	go member.readMessages()
-	member.writeEvents(ctx, subscriber)
+	member.writeEvents(ctx, subscriber, hub.AuthorizationInterval)
 	member.closeSocket()
 }
 
@@ -80,7 +80,7 @@ func (member *connection) readMessages() {
 	}
 }
 
-func (member *connection) writeEvents(ctx context.Context, subscriber Subscriber) {
+func (member *connection) writeEvents(ctx context.Context, subscriber Subscriber, authorizationInterval time.Duration) {
 	pingTicks, authorizationTicks := time.Tick(pingInterval), time.Tick(authorizationInterval)
 	var err error
 	for err == nil {

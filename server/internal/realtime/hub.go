@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"log/slog"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
@@ -27,6 +28,9 @@ type delivery struct {
 
 // Hub holds this replica's sockets. Its methods never fail and never wait for Redis; call them after commit.
 type Hub struct {
+	// AuthorizationInterval is how often a socket's token is checked again. Set it before the first socket opens.
+	AuthorizationInterval time.Duration
+
 	redis      *redis.Client
 	channel    string
 	logger     *slog.Logger
@@ -45,12 +49,13 @@ type Hub struct {
 // StartHub returns a hub that exchanges events with the replicas of a Redis namespace until it is closed.
 func StartHub(client *redis.Client, namespace string, logger *slog.Logger) *Hub {
 	hub := &Hub{
-		redis:              client,
-		channel:            namespace + ":events",
-		logger:             logger,
-		replicaID:          uuid.New(),
-		relayQueue:         make(chan delivery, relayQueueSize),
-		connectionsByTopic: map[string]map[*connection]bool{},
+		AuthorizationInterval: defaultAuthorizationInterval,
+		redis:                 client,
+		channel:               namespace + ":events",
+		logger:                logger,
+		replicaID:             uuid.New(),
+		relayQueue:            make(chan delivery, relayQueueSize),
+		connectionsByTopic:    map[string]map[*connection]bool{},
 	}
 	hub.lifetime, hub.cancel = context.WithCancel(context.Background())
 	hub.goroutines.Go(hub.relayToReplicas)
