@@ -6,6 +6,8 @@ import {
   findEmailBody,
   PASSWORD,
 } from './support/api';
+import { interceptApi } from './support/capture';
+import { listMessages } from './support/messages';
 import {
   chooseOption,
   expect,
@@ -32,6 +34,25 @@ async function joinFleet(page, inviteCode, email) {
     Password: PASSWORD,
   });
   await pressButton(page, 'Join');
+}
+
+async function signIn(page, { user }, password = PASSWORD) {
+  await fillFields(page, { Email: user.email.toUpperCase(), Password: password });
+  await pressButton(page, 'Sign in');
+}
+
+async function signOut(page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+}
+
+/** Leaves one unsent message on the phone, by failing every upload until `page.unrouteAll`. */
+async function queueMessage(page) {
+  await interceptApi(page, '/sync', 'fail');
+  await openTab(page, 'Messages');
+  await pressButton(page, 'Running late');
+  await expect(findText(page, /Waiting to send$/)).toBeVisible();
 }
 
 test('acceptance 1: an invited driver joins a new fleet and sees full clocks', async ({
@@ -132,4 +153,49 @@ test('a sign-in that gets no answer times out with a message', async ({ page }) 
   await pressButton(page, 'Sign in');
 
   await expect(findText(page, 'The server took too long')).toBeVisible({ timeout: 30_000 });
+});
+
+test('a revoked token returns to Sign-in, and the queue is sent after signing in', async ({
+  page,
+}) => {
+  const manager = await createManager();
+  const driver = await createDriver(manager);
+  await openApp(page, driver);
+  await queueMessage(page);
+
+  await callApi(driver, 'PUT', '/me/password', {
+    currentPassword: PASSWORD,
+    password: 'a new password',
+  });
+  await expect(findText(page, 'Please sign in again')).toBeVisible();
+  await page.unrouteAll();
+  await signIn(page, driver, 'a new password');
+
+  await expect.poll(() => listMessages(manager, driver)).toMatchObject([{ text: 'Running late' }]);
+});
+
+test('signing out warns of unsent records', async ({ page }) => {
+  await openApp(page, await createDriver(await createManager()));
+  await queueMessage(page);
+  await openTab(page, 'Settings');
+
+  await pressButton(page, 'Sign out');
+
+  await expect(findText(page, '1 record has not been sent')).toBeVisible();
+});
+
+test('the next user of a phone neither sees nor sends the unsent records', async ({ page }) => {
+  const manager = await createManager();
+  const driver = await createDriver(manager);
+  await openApp(page, driver);
+  await queueMessage(page);
+  await signOut(page);
+  await expect(findText(page, 'Forgot password?')).toBeVisible();
+  await page.unrouteAll();
+
+  await signIn(page, await createDriver(manager, 'Luis Torres'));
+  await openTab(page, 'Messages');
+
+  await expect(findText(page, 'No messages yet')).toBeVisible();
+  expect(await listMessages(manager, driver)).toEqual([]);
 });

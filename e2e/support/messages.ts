@@ -1,4 +1,5 @@
-import { buildItem, syncItems } from './api';
+import { buildItem, callApi, syncItems } from './api';
+import { openApp } from './phone';
 
 export function sendMessage(sender, driver, text) {
   return syncItems(sender, [buildItem(sender, 'message', { driverId: driver.user.id, text })]);
@@ -8,4 +9,13 @@ export function sendMessage(sender, driver, text) {
 export async function waitForSocket(page) {
   const socket = await page.waitForEvent('websocket');
   await socket.waitForEvent('framereceived');
+}
+
+export async function listMessages(reader, driver = reader) {
+  return (await callApi(reader, 'GET', `/conversations/${driver.user.id}/messages`)).items;
+}
+
+/** Opens the app and waits until it receives realtime events. */
+export async function openConnectedApp(page, session) {
+  await Promise.all([waitForSocket(page), openApp(page, session)]);
 }

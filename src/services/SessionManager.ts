@@ -1,5 +1,5 @@
 import { isAxiosError, type AxiosInstance } from 'axios';
-import { toApiError } from '../api/apiError';
+import { toApiError, type ApiError } from '../api/apiError';
 import type { Session } from '../api/generated/endpoints';
 import type { NativeServices } from '../native/NativeServices';
 import type { AppStore } from '../store';
@@ -26,9 +26,19 @@ type SessionDependencies = {
   clock: Clock;
 };
 
+/** Returns what a refused request reveals about the account, if anything. */
+function getAccountChanges({ code, fieldErrors }: ApiError): Partial<Account> | undefined {
+  if (code === 'account_deactivated') {
+    const isDeleted = fieldErrors.some(fieldError => fieldError.code === 'deletionRequested');
+    return { status: 'deactivated', isDeleted };
+  }
+  return code === 'unauthenticated' ? { status: 'expired' } : undefined;
+}
+
 /** Owns the token and the account, in the keychain, and reacts when the server refuses them. */
 export class SessionManager {
   private token?: string;
+  private previousChange: Promise<void> = Promise.resolve();
 
   constructor(private readonly dependencies: SessionDependencies) {
     const { interceptors } = dependencies.http;
@@ -69,12 +79,8 @@ export class SessionManager {
   }
 
   /** Adopts a session from sign-in, registration, or a password change. */
-  async start({ token, user, fleet }: Session): Promise<void> {
-    const { store } = this.dependencies;
-    await this.save(token, { user, fleet, status: 'active' });
-    if (!store.getState().preferences.locale) {
-      store.dispatch(preferencesChanged({ locale: user.locale }));
-    }
+  start(session: Session): Promise<void> {
+    return this.runInOrder(() => this.saveSession(session));
   }
 
   /** Renews the token, and picks up changes to the user and the fleet. */
@@ -86,31 +92,54 @@ export class SessionManager {
     }
     const requestStartMs = Date.now();
     const { data } = await http.post<Session>('/auth/refresh');
-    if (this.token === tokenAtRequest) {
-      clock.synchronize(data.serverTime, requestStartMs);
-      await this.start(data);
+    clock.synchronize(data.serverTime, requestStartMs);
+    await this.runIfTokenIsCurrent(tokenAtRequest, () => this.saveSession(data));
+  }
+
+  updateAccount(changes: Partial<Account>): Promise<void> {
+    return this.runInOrder(() => this.saveChanges(changes));
+  }
+
+  /** Ends the session. The user's records stay on the phone for their next sign-in. */
+  signOut(): Promise<void> {
+    const { native, store } = this.dependencies;
+    return this.runInOrder(async () => {
+      await native.keychain.removeSecret(SESSION_SECRET);
+      this.token = undefined;
+      store.dispatch(accountChanged(undefined));
+    });
+  }
+
+  /** Keychain writes are slow, so an overlapping change could restore a session that has ended. */
+  private runInOrder(change: () => Promise<void>): Promise<void> {
+    const result = this.previousChange.then(change);
+    this.previousChange = result.catch(() => undefined);
+    return result;
+  }
+
+  /** Applies the server's answer about `token`, unless the session has another one by then. */
+  private runIfTokenIsCurrent(token: string, change: () => Promise<void>): Promise<void> {
+    return this.runInOrder(async () => {
+      if (this.token === token) {
+        await change();
+      }
+    });
+  }
+
+  private async saveSession({ token, user, fleet }: Session): Promise<void> {
+    const { store } = this.dependencies;
+    await this.save(token, { user, fleet, status: 'active' });
+    if (!store.getState().preferences.locale) {
+      store.dispatch(preferencesChanged({ locale: user.locale }));
     }
   }
 
-  async updateAccount(changes: Partial<Account>): Promise<void> {
+  private async saveChanges(changes: Partial<Account>): Promise<void> {
     const account = selectAccount(this.dependencies.store.getState());
     if (account) {
       const token = changes.status === 'expired' ? undefined : this.token;
       await this.save(token, { ...account, ...changes });
     }
-  }
-
-  /** Ends the session. The user's records stay on the phone for their next sign-in. */
-  async signOut(): Promise<void> {
-    const previousToken = this.token;
-    this.token = undefined;
-    try {
-      await this.dependencies.native.keychain.removeSecret(SESSION_SECRET);
-    } catch (error) {
-      this.token = previousToken;
-      throw error;
-    }
-    this.dependencies.store.dispatch(accountChanged(undefined));
   }
 
   private async save(token: string | undefined, account: Account): Promise<void> {
@@ -121,18 +150,22 @@ export class SessionManager {
   }
 
   private handleRefusal(error: unknown): void {
-    if (!isAxiosError(error) || error.config?.headers.Authorization !== `Bearer ${this.token}`) {
+    const { token } = this;
+    if (
+      !token ||
+      !isAxiosError(error) ||
+      error.config?.headers.Authorization !== `Bearer ${token}`
+    ) {
       return;
     }
-    const { code } = toApiError(error);
-    if (code === 'unauthenticated') {
-      runInBackground('mark the session expired', this.updateAccount({ status: 'expired' }));
-    } else if (code === 'account_deactivated') {
+    const apiError = toApiError(error);
+    const changes = getAccountChanges(apiError);
+    if (changes) {
       runInBackground(
-        'mark the account deactivated',
-        this.updateAccount({ status: 'deactivated' }),
+        `mark the account ${changes.status}`,
+        this.runIfTokenIsCurrent(token, () => this.saveChanges(changes)),
       );
-    } else if (code === 'forbidden') {
+    } else if (apiError.code === 'forbidden') {
       runInBackground('read the changed role', this.refresh());
     }
   }

@@ -1,4 +1,5 @@
 import type { Role } from '../api/generated/endpoints';
+import { startDeletionCleanup } from './deleteAccount';
 import { startHoursAlerts } from './hoursAlerts';
 import { startLocaleSync } from './localeSync';
 import { startSyncTriggers } from './outbox/startSyncTriggers';
@@ -25,6 +26,7 @@ export const BACKGROUND_SERVICES: Record<Role, BackgroundService[]> = {
     startWorkCache,
     startRewardsCache,
     startRouteProgress,
+    startDeletionCleanup,
   ],
-  manager: [startSyncTriggers, startLocaleSync, startUploads, startRealtime],
+  manager: [startSyncTriggers, startLocaleSync, startUploads, startRealtime, startDeletionCleanup],
 };

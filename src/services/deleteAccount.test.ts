@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
-import { TestPhone } from '../../test/TestPhone';
+import { advanceTime, TestPhone } from '../../test/TestPhone';
 import { deleteAccount } from './deleteAccount';
+import { getFilePath, storeSignature } from './files/localFiles';
 
 const REQUEST = { password: 'correct horse' };
 const DELETION_ROUTE = 'POST /me/deletion';
@@ -12,6 +13,11 @@ async function signInWithRecord() {
   await phone.services.outbox.enqueue('vehicleSelection', {});
   await phone.runtime.native.keychain.setSecret(`pin/${user.id}`, 'hash');
   return { phone, userId: user.id };
+}
+
+function reportDeletion(phone) {
+  const fieldErrors = [{ field: 'user', code: 'deletionRequested' }];
+  phone.server.refuse('POST /auth/refresh', 403, 'account_deactivated', fieldErrors);
 }
 
 async function listUserKeys(phone, userId) {
@@ -72,4 +78,59 @@ test('keeps the data of another user of the phone', async () => {
   await act(() => deleteAccount(phone.services, REQUEST));
 
   expect(await listUserKeys(phone, 'other')).toEqual(['user/other/records/1']);
+});
+
+test('removes the files of the user from the phone', async () => {
+  const { phone } = await signInWithRecord();
+  const { services } = phone;
+  const id = await storeSignature(services, 'c2lnbmF0dXJl');
+
+  await act(() => deleteAccount(services, REQUEST));
+
+  const path = getFilePath(services, { id, mimeType: 'image/png' });
+  expect(await services.native.fileSystem.exists(path)).toBe(false);
+});
+
+test('wipes the phone when only the response was lost', async () => {
+  const { phone, userId } = await signInWithRecord();
+  phone.server.refuse(DELETION_ROUTE, 504, 'internal_error');
+  reportDeletion(phone);
+
+  await expect(deleteAccount(phone.services, REQUEST)).rejects.toThrow('internal_error');
+  await advanceTime();
+
+  expect(await listUserKeys(phone, userId)).toEqual([]);
+});
+
+test('a deletion from another phone waits for the queue of this one', async () => {
+  const { phone, userId } = await signInWithRecord();
+  phone.server.refuse('POST /sync', 500, 'internal_error');
+  await phone.services.outbox.enqueue('priorHours', { days: [] });
+  reportDeletion(phone);
+
+  await phone.launch();
+
+  expect(phone.getState().session.account.isDeleted).toBe(true);
+  expect(await listUserKeys(phone, userId)).not.toEqual([]);
+});
+
+test('a deactivation alone wipes nothing', async () => {
+  const { phone, userId } = await signInWithRecord();
+  phone.server.refuse('POST /auth/refresh', 403, 'account_deactivated');
+
+  await phone.launch();
+
+  expect(await listUserKeys(phone, userId)).not.toEqual([]);
+});
+
+test('records that a deactivated user can no longer upload do not block the deletion', async () => {
+  const { phone, userId } = await signInWithRecord();
+  phone.server.refuse('POST /sync', 403, 'account_deactivated');
+  phone.server.handlers['POST /deletion-requests'] = () => ({ userId });
+  await phone.services.outbox.enqueue('priorHours', { days: [] });
+  await advanceTime();
+
+  await act(() => deleteAccount(phone.services, REQUEST));
+
+  expect(await listUserKeys(phone, userId)).toEqual([]);
 });

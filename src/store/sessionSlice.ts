@@ -1,10 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Fleet, User } from '../api/generated/endpoints';
 
-/** An `expired` account keeps recording and alerting, but shows Sign-in. */
-export type Account = { user: User; fleet: Fleet; status: 'active' | 'expired' | 'deactivated' };
+export type Account = {
+  user: User;
+  fleet: Fleet;
+  /** An `expired` account keeps recording and alerting, but shows Sign-in. */
+  status: 'active' | 'expired' | 'deactivated';
+  /** The server has reported the account's deletion, and this phone is still to be wiped. */
+  isDeleted?: boolean;
+};
 
-type SessionState = { loadStatus: 'loading' | 'ready' | 'failed'; account?: Account };
+type SessionState = {
+  loadStatus: 'loading' | 'ready' | 'failed';
+  account?: Account;
+  /** Makes Sign-in confirm a deletion, until the next sign-in. */
+  isDeletionConfirmed?: boolean;
+};
 
 const initialState: SessionState = { loadStatus: 'loading' };
 
@@ -17,9 +28,12 @@ export const sessionSlice = createSlice({
       account: action.payload,
     }),
     sessionLoadFailed: (): SessionState => ({ loadStatus: 'failed' }),
+    deletionConfirmed(state) {
+      state.isDeletionConfirmed = true;
+    },
   },
   selectors: { selectAccount: state => state.account },
 });
 
-export const { accountChanged, sessionLoadFailed } = sessionSlice.actions;
+export const { accountChanged, sessionLoadFailed, deletionConfirmed } = sessionSlice.actions;
 export const { selectAccount } = sessionSlice.selectors;

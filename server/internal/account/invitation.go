@@ -9,6 +9,7 @@ import (
 	"dutyline/server/internal/auth"
 	"dutyline/server/internal/contract"
 	"dutyline/server/internal/mail"
+	"dutyline/server/internal/realtime"
 )
 
 // GetInviteCode returns the fleet's current invite code.
@@ -20,8 +21,11 @@ func (service Service) GetInviteCode(ctx context.Context, fleetID uuid.UUID) (co
 // ReplaceInviteCode gives the fleet a new invite code.
 func (service Service) ReplaceInviteCode(ctx context.Context, fleetID uuid.UUID) (contract.Invitation, error) {
 	code := generateCode()
-	err := service.DB.WithContext(ctx).Model(&Fleet{ID: fleetID}).Update("invite_code", code).Error
-	return contract.Invitation{InviteCode: code}, err
+	if err := service.DB.WithContext(ctx).Model(&Fleet{ID: fleetID}).Update("invite_code", code).Error; err != nil {
+		return contract.Invitation{}, fmt.Errorf("replace invite code of fleet %s: %w", fleetID, err)
+	}
+	service.Realtime.PublishChange(ctx, realtime.ToManagers(fleetID), "InviteCode")
+	return contract.Invitation{InviteCode: code}, nil
 }
 
 // SendInvitation emails the invite code, in the manager's language.

@@ -33,7 +33,11 @@ func (service Service) UpdateProfile(ctx context.Context, userID uuid.UUID, requ
 		"licence_no":   trimOptional(request.LicenceNo),
 		"locale":       request.Locale,
 	}).Error
-	return user.ToContract(), err
+	if err != nil {
+		return contract.User{}, fmt.Errorf("update profile of user %s: %w", userID, err)
+	}
+	service.Realtime.PublishChange(ctx, realtime.ToManagers(user.FleetID), "Users", "Overview")
+	return user.ToContract(), nil
 }
 
 // UpdateMembership changes a user's role or active state.
@@ -76,7 +80,9 @@ func CloseForDeletion(tx *gorm.DB, user User, now time.Time) error {
 		return err
 	}
 	err := tx.Model(&User{ID: user.ID}).Updates(map[string]any{
-		"email": nil, "password_hash": "", "deactivated_at": now, "deletion_requested_at": now,
+		"email": nil, "password_hash": "", "deletion_requested_at": now,
+		// An earlier deactivation still limits what the user's phones can upload.
+		"deactivated_at": gorm.Expr("coalesce(deactivated_at, ?)", now),
 	}).Error
 	if err != nil {
 		return fmt.Errorf("close account of user %s: %w", user.ID, err)

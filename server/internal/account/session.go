@@ -18,21 +18,30 @@ const maximumPasswordBytes = 72
 
 // SignIn returns a session for a matching email and password.
 func (service Service) SignIn(ctx context.Context, request contract.SignInRequest) (contract.Session, error) {
+	user, err := service.VerifyCredentials(ctx, request)
+	if err != nil {
+		return contract.Session{}, err
+	}
+	return service.createSession(ctx, user)
+}
+
+// VerifyCredentials returns the user with a matching email and password, who may be deactivated.
+func (service Service) VerifyCredentials(ctx context.Context, request contract.SignInRequest) (User, error) {
 	invalidCredentials := apperror.New(http.StatusUnauthorized, "invalid_credentials", "email or password is incorrect")
 	var user User
 	err := service.DB.WithContext(ctx).Take(&user, "email = ?", normalizeEmail(request.Email)).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		// Hashing takes as long as a comparison, so the response time does not reveal the account.
 		_, _ = service.hashPassword(request.Password)
-		return contract.Session{}, invalidCredentials
+		return User{}, invalidCredentials
 	}
 	if err != nil {
-		return contract.Session{}, fmt.Errorf("load user by email: %w", err)
+		return User{}, fmt.Errorf("load user by email: %w", err)
 	}
 	if !user.HasPassword(request.Password) {
-		return contract.Session{}, invalidCredentials
+		return User{}, invalidCredentials
 	}
-	return service.createSession(ctx, user)
+	return user, nil
 }
 
 // RefreshSession returns a new token, with the caller's current user and fleet.

@@ -79,3 +79,22 @@ func TestFleetNameChangesOnceLogsExist(t *testing.T) {
 
 	assert.Equal(t, "Blue Mesa", testutil.Decode[contract.FleetDetails](manager.Call(http.MethodGet, "/fleet", nil)).Fleet.Name)
 }
+
+func TestManagersAreToldOfAChangedProfile(t *testing.T) {
+	manager := testutil.NewServer(t).CreateManager()
+	driver := manager.CreateDriver()
+	socket := manager.OpenSocket()
+
+	driver.Call(http.MethodPut, "/me", contract.ProfileRequest{DisplayName: "Maya Ortiz", Locale: contract.LocaleEn}).RequireSuccess()
+
+	assert.Contains(t, testutil.WaitForPayload[contract.DataChange](socket, "data:changed").Tags, "Users")
+}
+
+func TestManagersAreToldOfAReplacedInviteCode(t *testing.T) {
+	manager := testutil.NewServer(t).CreateManager()
+	socket := manager.OpenSocket()
+
+	manager.Call(http.MethodPost, "/fleet/invite-code", nil).RequireSuccess()
+
+	assert.Contains(t, testutil.WaitForPayload[contract.DataChange](socket, "data:changed").Tags, "InviteCode")
+}

@@ -88,13 +88,21 @@ func (guard guard) authorize(c fiber.Ctx) error {
 	}
 	if caller.DeactivatedAt != nil &&
 		(!hasExtension(c, "x-allow-deactivated") || now.Sub(*caller.DeactivatedAt) > deactivatedUploadPeriod) {
-		return auth.NewDeactivatedError()
+		return newDeactivatedError(caller)
 	}
 	if security == nil || !slices.Contains((*security)[0]["bearerAuth"], string(caller.Role)) {
 		return apperror.New(http.StatusForbidden, "forbidden", "role %s may not call this operation", caller.Role)
 	}
 	c.SetContext(auth.WithCaller(c.Context(), caller))
 	return c.Next()
+}
+
+// newDeactivatedError also reports a deletion, so that a phone that did not get the receipt wipes its data.
+func newDeactivatedError(caller auth.Principal) error {
+	if caller.IsDeleted {
+		return auth.NewDeactivatedError().WithField("user", "deletionRequested")
+	}
+	return auth.NewDeactivatedError()
 }
 
 func (guard guard) validate(c fiber.Ctx) error {

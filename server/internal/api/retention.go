@@ -12,3 +12,9 @@ func (server *Server) RequestDeletion(ctx context.Context, request contract.Requ
 	receipt, err := server.retention.RequestDeletion(ctx, auth.GetCaller(ctx), *request.Body)
 	return contract.RequestDeletion200JSONResponse(receipt), err
 }
+
+// RequestDeletionWithCredentials implements POST /deletion-requests.
+func (server *Server) RequestDeletionWithCredentials(ctx context.Context, request contract.RequestDeletionWithCredentialsRequestObject) (contract.RequestDeletionWithCredentialsResponseObject, error) {
+	receipt, err := server.retention.RequestDeletionWithCredentials(ctx, *request.Body)
+	return contract.RequestDeletionWithCredentials200JSONResponse(receipt), err
+}

@@ -26,6 +26,7 @@ type Principal struct {
 	Locale        contract.Locale
 	TokenVersion  int
 	DeactivatedAt *time.Time
+	IsDeleted     bool
 	Timezone      string
 	CycleRule     hos.CycleRule
 	Location      *time.Location `gorm:"-"`
@@ -38,7 +39,8 @@ func (principal Principal) IsManager() bool { return principal.Role == contract.
 func LoadPrincipal(db *gorm.DB, userID uuid.UUID) (Principal, error) {
 	var principal Principal
 	err := db.Table("users").Joins("JOIN fleets ON fleets.id = users.fleet_id").
-		Select("users.id AS user_id, fleet_id, role, display_name, locale, token_version, deactivated_at, timezone, cycle_rule").
+		Select(`users.id AS user_id, fleet_id, role, display_name, locale, token_version, deactivated_at,
+			deletion_requested_at IS NOT NULL AS is_deleted, timezone, cycle_rule`).
 		Where("users.id = ?", userID).Take(&principal).Error
 	if err != nil {
 		return Principal{}, database.MapNotFound(err, "user", userID)

@@ -36,10 +36,28 @@ func (service Service) ListJobs() []jobs.Job {
 	return []jobs.Job{{Name: "retention:delete", Schedule: "17 * * * *", Run: service.processRequests}}
 }
 
-// RequestDeletion closes the caller's account, deletes everything except their legal records, and emails a notice.
+// RequestDeletion deletes the caller's account, if request has their password.
 func (service Service) RequestDeletion(ctx context.Context, caller auth.Principal, request contract.DeletionRequest) (contract.DeletionReceipt, error) {
+	user, err := account.VerifyPassword(service.DB.WithContext(ctx), caller.UserID, "password", request.Password)
+	if err != nil {
+		return contract.DeletionReceipt{}, err
+	}
+	return service.deleteAccount(ctx, user)
+}
+
+// RequestDeletionWithCredentials deletes the account with a matching email and password, even if it is deactivated.
+func (service Service) RequestDeletionWithCredentials(ctx context.Context, request contract.SignInRequest) (contract.DeletionReceipt, error) {
+	user, err := account.Service{Dependencies: service.Dependencies}.VerifyCredentials(ctx, request)
+	if err != nil {
+		return contract.DeletionReceipt{}, err
+	}
+	return service.deleteAccount(ctx, user)
+}
+
+// deleteAccount closes the user's account, deletes everything except their legal records, and emails a notice.
+func (service Service) deleteAccount(ctx context.Context, user account.User) (contract.DeletionReceipt, error) {
 	db, now := service.DB.WithContext(ctx), service.Now()
-	user, err := account.VerifyPassword(db, caller.UserID, "password", request.Password)
+	principal, err := auth.LoadPrincipal(db, user.ID)
 	if err != nil {
 		return contract.DeletionReceipt{}, err
 	}
@@ -57,7 +75,7 @@ func (service Service) RequestDeletion(ctx context.Context, caller auth.Principa
 		if err := tx.Exec("DELETE FROM outgoing_emails WHERE recipient = ?", user.Email).Error; err != nil {
 			return fmt.Errorf("delete queued email of user %s: %w", user.ID, err)
 		}
-		return mail.Enqueue(tx, buildDeletionEmail(user, purgeAt.In(caller.Location)))
+		return mail.Enqueue(tx, buildDeletionEmail(user, purgeAt.In(principal.Location)))
 	})
 	if err != nil {
 		return contract.DeletionReceipt{}, err
@@ -68,7 +86,7 @@ func (service Service) RequestDeletion(ctx context.Context, caller auth.Principa
 	if err := service.deleteFiles(ctx, user, false); err != nil {
 		service.Logger.ErrorContext(ctx, "file deletion is left to the retention job", "userId", user.ID, "error", err)
 	}
-	return contract.DeletionReceipt{PurgeAt: purgeAt}, nil
+	return contract.DeletionReceipt{UserID: user.ID, PurgeAt: purgeAt}, nil
 }
 
 func getPurgeTime(requestedAt time.Time) time.Time {

@@ -438,6 +438,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      requestDeletionWithCredentials: build.mutation<
+        RequestDeletionWithCredentialsApiResponse,
+        RequestDeletionWithCredentialsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deletion-requests`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
       getRewards: build.query<GetRewardsApiResponse, GetRewardsApiArg>({
         query: () => ({ url: `/rewards` }),
         providesTags: ["Rewards"],
@@ -1049,6 +1060,9 @@ export type OpenSocketApiArg =
 export type RequestDeletionApiResponse =
   /** status 200 The request is recorded */ DeletionReceipt;
 export type RequestDeletionApiArg = DeletionRequest;
+export type RequestDeletionWithCredentialsApiResponse =
+  /** status 200 The request is recorded */ DeletionReceipt;
+export type RequestDeletionWithCredentialsApiArg = SignInRequest;
 export type GetRewardsApiResponse =
   /** status 200 The rewards of the current week */ Rewards;
 export type GetRewardsApiArg = void;
@@ -1941,6 +1955,7 @@ export type RealtimeEvent =
   | ReadyEvent
   | PongEvent;
 export type DeletionReceipt = {
+  userId: Id;
   purgeAt: Timestamp;
 };
 export type DeletionRequest = {
@@ -2380,6 +2395,7 @@ export const {
   useGetReadinessQuery,
   useOpenSocketQuery,
   useRequestDeletionMutation,
+  useRequestDeletionWithCredentialsMutation,
   useGetRewardsQuery,
   useGetLeaderboardQuery,
   useGetRecapQuery,

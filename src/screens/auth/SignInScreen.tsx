@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toApiError } from '../../api/apiError';
 import { useSignInMutation, type SignInRequest } from '../../api/generated/endpoints';
 import { fieldRules } from '../../api/generated/fieldRules';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/form/FormTextField';
 import { Column, Row } from '../../components/Layout';
@@ -16,8 +16,8 @@ import { SignedInContext, useRuntime } from '../../hooks/useServices';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
-import { ExpiredSessionReportButton } from '../report/components/ExpiredSessionReportButton';
 import { EntryCard } from './components/EntryCard';
+import { SessionNotice } from './components/SessionNotice';
 import { WelcomeHero } from './components/WelcomeHero';
 
 const rules = fieldRules.SignInRequest;
@@ -30,7 +30,7 @@ export function SignInScreen(): ReactNode {
   const isFocused = useIsFocused();
   const { session } = useRuntime();
   const expiredAccount = useContext(SignedInContext)?.account;
-  const [signIn] = useSignInMutation();
+  const [signIn, { originalArgs: lastRequest }] = useSignInMutation();
   const form = useForm<SignInRequest>({
     defaultValues: { email: expiredAccount?.user.email ?? '', password: '' },
   });
@@ -57,15 +57,7 @@ export function SignInScreen(): ReactNode {
           <AppText variant="title" role="heading">
             {t('auth.signIn')}
           </AppText>
-          {expiredAccount && (
-            <Banner
-              tone="info"
-              icon="key-outline"
-              title={t('auth.expiredTitle')}
-              message={t('auth.expiredMessage')}
-            />
-          )}
-          {expiredAccount?.user.role === 'driver' && <ExpiredSessionReportButton />}
+          <SessionNotice />
           <FormTextField
             control={form.control}
             name="email"
@@ -97,6 +89,15 @@ export function SignInScreen(): ReactNode {
             />
           </Row>
           <ErrorBanner error={error} />
+          {lastRequest && toApiError(error).code === 'account_deactivated' && (
+            <Button
+              variant="secondary"
+              label={t('settings.deletion.open')}
+              onPress={() =>
+                navigation.navigate('SignedOutDeletion', { email: lastRequest.email.trim() })
+              }
+            />
+          )}
           <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submit} />
           <AppText variant="caption" color="muted" align="center">
             {t('auth.newHere')}

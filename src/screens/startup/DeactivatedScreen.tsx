@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -12,11 +13,22 @@ import { selectQueuedCount } from '../../store/unsentSelectors';
 
 export function DeactivatedScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { fleet } = useAccount();
   const signOut = useSignOut();
   const queuedCount = useAppSelector(selectQueuedCount);
+  const footer = (
+    <>
+      <Button label={t('settings.signOut')} onPress={signOut} />
+      <Button
+        variant="text"
+        label={t('settings.deletion.open')}
+        onPress={() => navigation.navigate('DeactivatedDeletion')}
+      />
+    </>
+  );
   return (
-    <Screen footer={<Button label={t('settings.signOut')} onPress={signOut} />}>
+    <Screen footer={footer}>
       <Column fill justify="center">
         <EmptyState
           icon="person-remove-outline"

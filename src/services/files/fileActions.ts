@@ -1,4 +1,3 @@
-import { selectLocalFiles } from '../../store/fileSelectors';
 import type { UserServices } from '../types';
 import { getFileKey, getFilePath, getUserDirectory, updateFile } from './localFiles';
 import { fetchTemporaryFile, loadFile } from './transfers';
@@ -37,12 +36,4 @@ export async function downloadToFile(
   await fileSystem.remove(exportDirectory);
   await fileSystem.importFile(source, exportPath);
   return fileSystem.getUri(exportPath);
-}
-
-/** Deletes every file of the user from the phone. */
-export async function deleteLocalFiles(services: UserServices): Promise<void> {
-  for (const file of selectLocalFiles(services.store.getState())) {
-    await services.localValues.remove(getFileKey(file.id));
-  }
-  await services.native.fileSystem.remove(getUserDirectory(services));
 }

@@ -13,7 +13,7 @@ export function getFileKey(fileId: string): LocalValueKey<LocalFile> {
   return { name: FILE_KEY_PREFIX + fileId };
 }
 
-export function getUserDirectory({ userId }: UserServices): string {
+export function getUserDirectory({ userId }: Pick<UserServices, 'userId'>): string {
   return `users/${userId}`;
 }
 

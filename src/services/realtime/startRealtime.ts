@@ -22,6 +22,9 @@ function startConnection(services: UserServices, pushes: PushPresenter): Unsubsc
     } else if (event.type === 'ready') {
       outbox.flush();
       runInBackground('show the missed pushes', pushes.showMissedPushes());
+    } else if (event.type === 'data:changed' && event.payload.tags.includes('Fleet')) {
+      // The clocks and the report read the fleet's rules and address from the session.
+      runInBackground('read the changed fleet', session.refresh());
     }
   };
   const connection = new RealtimeConnection({

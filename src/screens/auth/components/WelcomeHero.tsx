@@ -28,7 +28,7 @@ export function WelcomeHero(): ReactNode {
         <Row>
           <Logo size={44} />
           <Column fill>
-            <AppText variant="title" color="onHero">
+            <AppText variant="title" color="onHero" allowFontScaling={false}>
               Dutyline
             </AppText>
           </Column>
