@@ -7,7 +7,7 @@ import {
   syncItems,
 } from './support/api';
 import { fetchFileStatus, pressShutter } from './support/media';
-import { sendMessage, waitForSocket } from './support/messages';
+import { listMessages, openConnectedApp, sendMessage } from './support/messages';
 import {
   expect,
   fillFields,
@@ -17,20 +17,13 @@ import {
   openTab,
   pressButton,
   setOnline,
+  setPermission,
   test,
 } from './support/phone';
 
 async function createFleet() {
   const manager = await createManager();
   return { manager, driver: await createDriver(manager) };
-}
-
-async function openConnectedApp(page, session) {
-  await Promise.all([waitForSocket(page), openApp(page, session)]);
-}
-
-async function listMessages(driver) {
-  return (await callApi(driver, 'GET', `/conversations/${driver.user.id}/messages`)).items;
 }
 
 async function listPushes(page) {
@@ -198,4 +191,62 @@ test('a category can be turned off, and SOS cannot', async ({ page }) => {
     .poll(() => callApi(driver, 'GET', '/notification-preferences'))
     .toEqual({ mutedCategories: ['reward'] });
   await expect(page.getByRole('switch', { name: 'SOS' })).toHaveCount(0);
+});
+
+test('a second switch can be changed while the first is being saved', async ({ page }) => {
+  const { driver } = await createFleet();
+  await openApp(page, driver);
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Notifications, On');
+  await page.getByRole('switch', { name: 'Rewards' }).waitFor();
+  let releaseRequests;
+  const released = new Promise(resolve => (releaseRequests = resolve));
+  await page.route('**/api/notification-preferences', route =>
+    released.then(() => route.continue()),
+  );
+
+  await page.getByRole('switch', { name: 'Rewards' }).click();
+  await page.getByRole('switch', { name: 'Work' }).click();
+  releaseRequests();
+
+  await expect
+    .poll(() => callApi(driver, 'GET', '/notification-preferences'))
+    .toEqual({ mutedCategories: ['reward', 'work'] });
+});
+
+test('a switch that cannot be saved returns to its position', async ({ page }) => {
+  await openApp(page, (await createFleet()).driver);
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Notifications, On');
+  await page.getByRole('switch', { name: 'Rewards' }).waitFor();
+  await setOnline(page, false);
+
+  await page.getByRole('switch', { name: 'Rewards' }).click();
+
+  await expect(findText(page, 'Dutyline cannot reach the server')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Rewards' })).toBeChecked();
+});
+
+async function sendLocation(page, driver, permissionStatus) {
+  await openApp(page, driver);
+  await setPermission(page, 'location', permissionStatus);
+  await openTab(page, 'Messages');
+  await pressButton(page, 'Attach');
+  await pressButton(page, /^Send my location/);
+}
+
+test('the location is sent as the nearest town and the coordinates', async ({ page }) => {
+  const { driver } = await createFleet();
+
+  await sendLocation(page, driver, 'granted');
+
+  await expect
+    .poll(() => listMessages(driver))
+    .toMatchObject([{ text: 'I am here: 4 mi W Elk City, OK · 35.41200, -99.47500' }]);
+});
+
+test('a blocked location permission is explained when sending the location', async ({ page }) => {
+  await sendLocation(page, (await createFleet()).driver, 'blocked');
+
+  await expect(findText(page, 'Your location is not available')).toBeVisible();
 });

@@ -8,5 +8,5 @@ export const CATEGORY_STYLES: Record<NotificationCategory, { icon: IconName; ton
   work: { icon: 'checkbox-outline', tone: 'success' },
   safety: { icon: 'shield-checkmark-outline', tone: 'violet' },
   reward: { icon: 'trophy-outline', tone: 'warning' },
-  fleet: { icon: 'bus-outline', tone: 'cyan' },
+  fleet: { icon: 'truck-outline', tone: 'cyan' },
 };

@@ -14,13 +14,17 @@ import { storePhoto } from '../../../services/files/localFiles';
 import { getCurrentPosition } from '../../../services/tracking/getCurrentPosition';
 import type { MessageContent } from './Composer';
 
+/** GPS is off outside a shift, and its first fix takes several seconds. */
+const LOCATION_TIMEOUT_MS = 10_000;
+
 type Props = { onSend(content: MessageContent): void; onClose(): void };
 
 export function AttachmentSheet({ onSend, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const services = useUserServices();
   const isDriver = useAccount().user.role === 'driver';
-  const { run } = useAction();
+  const photoChoice = useAction();
+  const locationSearch = useAction();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const sendAndClose = (content: MessageContent): void => {
     onSend(content);
@@ -33,7 +37,7 @@ export function AttachmentSheet({ onSend, onClose }: Props): ReactNode {
     }
   };
   const sendLocation = async (): Promise<void> => {
-    const position = await getCurrentPosition(services);
+    const position = await getCurrentPosition(services, LOCATION_TIMEOUT_MS);
     if (!position) {
       throw createApiError('position_unavailable', 'getCurrentPosition returned no position');
     }
@@ -65,15 +69,17 @@ export function AttachmentSheet({ onSend, onClose }: Props): ReactNode {
           tone="violet"
           title={t('messages.choosePhoto')}
           subtitle={t('messages.choosePhotoHint')}
-          onPress={() => run(sendChosenPhoto)}
+          onPress={() => photoChoice.run(sendChosenPhoto)}
         />
         {isDriver && (
           <ListRow
             icon="location-outline"
             tone="success"
             title={t('messages.shareLocation')}
-            subtitle={t('messages.shareLocationHint')}
-            onPress={() => run(sendLocation)}
+            subtitle={t(
+              locationSearch.isRunning ? 'messages.locating' : 'messages.shareLocationHint',
+            )}
+            onPress={() => locationSearch.run(sendLocation)}
           />
         )}
       </RowGroup>

@@ -2,19 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import type { MessagePayload } from '../../../api/generated/endpoints';
+import { fieldRules } from '../../../api/generated/fieldRules';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { useAction } from '../../../hooks/useAction';
 import { useUserServices } from '../../../hooks/useServices';
+import { useStoredDraft } from '../../../hooks/useStoredDraft';
 import { queueUploads } from '../../../services/files/fileActions';
 import type { LocalValueKey } from '../../../services/LocalValues';
-import { runInBackground } from '../../../services/runInBackground';
 import { useTheme } from '../../../theme/ThemeContext';
 import { fonts, MINIMUM_TARGET_SIZE, spacing, typography } from '../../../theme/tokens';
 import { AttachmentSheet } from './AttachmentSheet';
 import { QuickReplies } from './QuickReplies';
-
-const MAXIMUM_TEXT_LENGTH = 2000;
 
 export type MessageContent = Omit<MessagePayload, 'driverId'>;
 
@@ -25,14 +24,13 @@ export function Composer({ driverId }: { driverId: string }): ReactNode {
   const services = useUserServices();
   const { run } = useAction();
   const draftKey: LocalValueKey<string> = { name: `messageDraft.${driverId}` };
-  const [draft, setDraft] = useState(() => services.localValues.get(draftKey) ?? '');
+  const [draft, saveDraft] = useStoredDraft(
+    draftKey,
+    () => services.localValues.get(draftKey) ?? '',
+  );
   const [isAttaching, setIsAttaching] = useState(false);
   const text = draft.trim();
 
-  const changeDraft = (value: string): void => {
-    setDraft(value);
-    runInBackground('store the message draft', services.localValues.set(draftKey, value));
-  };
   const sendMessage = (content: MessageContent): Promise<boolean> =>
     run(async () => {
       await services.outbox.enqueue('message', { driverId, ...content });
@@ -41,7 +39,7 @@ export function Composer({ driverId }: { driverId: string }): ReactNode {
     });
   const sendDraft = async (): Promise<void> => {
     if (await sendMessage({ text })) {
-      changeDraft('');
+      saveDraft('');
     }
   };
 
@@ -62,9 +60,9 @@ export function Composer({ driverId }: { driverId: string }): ReactNode {
           placeholderTextColor={colors.muted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={1.6}
-          maxLength={MAXIMUM_TEXT_LENGTH}
+          maxLength={fieldRules.MessagePayload.text.maxLength}
           value={draft}
-          onChangeText={changeDraft}
+          onChangeText={saveDraft}
           style={[
             styles.input,
             !draft && styles.emptyInput,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -12,10 +12,21 @@ const REPLY_KEYS = {
   manager: ['thanks', 'askEta', 'callMe', 'gotIt'],
 } as const;
 
+/** A second tap on the same reply within this time is a slip of the finger. */
+const DOUBLE_TAP_INTERVAL_MS = 2000;
+
 export function QuickReplies({ onSelect }: { onSelect(text: string): void }): ReactNode {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const replies = REPLY_KEYS[useAccount().user.role].map(key => t(`messages.quickReplies.${key}`));
+  const lastTapRef = useRef({ reply: '', timeMs: 0 });
+  const handleTap = (reply: string): void => {
+    const lastTap = lastTapRef.current;
+    if (reply !== lastTap.reply || Date.now() - lastTap.timeMs > DOUBLE_TAP_INTERVAL_MS) {
+      lastTapRef.current = { reply, timeMs: Date.now() };
+      onSelect(reply);
+    }
+  };
   return (
     <ScrollView
       horizontal
@@ -25,7 +36,7 @@ export function QuickReplies({ onSelect }: { onSelect(text: string): void }): Re
       contentContainerStyle={styles.content}
     >
       {replies.map(reply => (
-        <Touchable key={reply} accessibilityLabel={reply} onPress={() => onSelect(reply)}>
+        <Touchable key={reply} accessibilityLabel={reply} onPress={() => handleTap(reply)}>
           <View style={[styles.pill, { backgroundColor: tones.info.background }]}>
             <AppText variant="label" tone="info">
               {reply}
