@@ -5,11 +5,14 @@ import {
   createVehicle,
   buildItem,
   findEmailBody,
+  PASSWORD,
   syncItems,
 } from './support/api';
+import { interceptApi } from './support/capture';
 import { pressShutter } from './support/media';
 import {
   expect,
+  fillFields,
   findText,
   getSimulatorState,
   openApp,
@@ -177,4 +180,18 @@ test('the job worker emails an SOS to the manager at once', async () => {
   await expect
     .poll(() => findEmailBody(manager.user.email), { timeout: 10_000 })
     .toContain('4 mi W Elk City, OK');
+});
+
+test('SOS is reachable while a new phone cannot download the logs', async ({ page }) => {
+  const { driver } = await createFleet();
+  await interceptApi(page, '/sync', 'fail');
+  await openApp(page);
+  await fillFields(page, { Email: driver.user.email, Password: PASSWORD });
+  await pressButton(page, 'Sign in');
+  await expect(findText(page, 'Getting your logs')).toBeVisible();
+
+  await holdSos(page);
+  await pressButton(page, 'Call emergency number');
+
+  await expect.poll(() => listOpenedLinks(page)).toEqual(['tel:911']);
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
 import { HeroGradient } from '../../components/HeroCard';
 import { Column } from '../../components/Layout';
 import { Logo } from '../../components/Logo';
@@ -15,6 +16,7 @@ export function LaunchScreen(): ReactNode {
       role="progressbar"
       aria-label={t('common.loading')}
     >
+      <StatusBar barStyle="light-content" />
       <HeroGradient />
       <Logo size={88} />
     </Column>

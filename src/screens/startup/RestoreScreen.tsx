@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TabHeader } from '../../components/Headers';
 import { Screen } from '../../components/Screen';
+import { SosHeaderButton } from '../../components/sos/SosHeaderButton';
+import { SosSheetHost } from '../../components/sos/SosSheetHost';
+import { SosStatusBanner } from '../../components/sos/SosStatusBanner';
 import { ErrorState, Skeleton } from '../../components/States';
 import { useUserServices } from '../../hooks/useServices';
 import { useSignOut } from '../../hooks/useSignOut';
@@ -16,12 +19,20 @@ export function RestoreScreen(): ReactNode {
   const error = useAppSelector(state => state.records.syncError);
   return (
     <Screen
-      header={<TabHeader title={t('sync.restoreTitle')} subtitle={t('sync.restoreSubtitle')} />}
+      header={
+        <TabHeader
+          title={t('sync.restoreTitle')}
+          subtitle={t('sync.restoreSubtitle')}
+          action={<SosHeaderButton />}
+        />
+      }
       footer={
         error && <Button variant="secondary" label={t('settings.signOut')} onPress={signOut} />
       }
     >
+      <SosStatusBanner />
       {error ? <ErrorState error={error} onRetry={() => outbox.flush()} /> : <Skeleton />}
+      <SosSheetHost />
     </Screen>
   );
 }
