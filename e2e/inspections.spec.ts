@@ -335,3 +335,21 @@ test('a reading below the last one needs a confirmation', async ({ page }) => {
 
   await expect(findText(page, 'Review and sign')).toBeVisible();
 });
+
+test('a clean post-trip report leaves an unsafe defect open', async ({ page }) => {
+  const { manager, driver, vehicle } = await createFleet();
+  await reportUnsafeDefects(driver, vehicle, { brakes: 'Air leak' });
+  await openApp(page, driver);
+  await pressButton(page, 'Inspect');
+  await pressButton(page, 'Post-trip');
+  await chooseOption(page, 'Unit 214');
+  await pressButton(page, 'Next');
+  await passUncheckedItems(page);
+
+  await finishInspection(page);
+
+  await expect
+    .poll(() => listDvirs(manager))
+    .toMatchObject([{ type: 'post', defects: [] }, { type: 'pre' }]);
+  expect(await isOutOfService(manager)).toBe(true);
+});

@@ -17,11 +17,10 @@ import {
   setOnline,
   test,
 } from './support/phone';
-import { assignWorkflow, openConsoleTab } from './support/work';
+import { assignWorkflow, createFleet, openConsoleTab } from './support/work';
 
 async function createTask(kindsByLabel) {
-  const manager = await createManager();
-  const driver = await createDriver(manager);
+  const { manager, driver } = await createFleet();
   return { manager, driver, task: await assignWorkflow(manager, driver, kindsByLabel) };
 }
 
@@ -199,8 +198,7 @@ test('a manager in another time zone reads the due time that they entered', asyn
 });
 
 test('an optional step can be skipped', async ({ page }) => {
-  const manager = await createManager();
-  const driver = await createDriver(manager);
+  const { manager, driver } = await createFleet();
   const form = (await callApi(manager, 'GET', '/forms')).find(
     ({ name }) => name === 'Incident report',
   );
@@ -234,4 +232,16 @@ test('an assigned task keeps its steps when the form is deleted', async ({ page 
   await openWorkflow(page);
 
   await expect(page.getByRole('button', { name: 'Cargo, Locked' })).toBeVisible();
+});
+
+test('a task that is assigned for next week arrives under Upcoming', async ({ page }) => {
+  const { manager, driver } = await createFleet();
+  await openApp(page, driver);
+  await pressButton(page, 'Tasks');
+  await expect(findText(page, 'Nothing due today')).toBeVisible();
+
+  await assignWorkflow(manager, driver, { Seal: 'scan' }, new Date(Date.now() + 7 * 86_400_000));
+
+  await openTab(page, 'Upcoming · 1');
+  await expect(findText(page, 'Deliver load 4471')).toBeVisible();
 });
