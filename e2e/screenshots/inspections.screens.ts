@@ -107,6 +107,9 @@ test('an unsafe defect with no signal', async ({ page }) => {
   await captureScreen(page, 'inspect-signature');
   await pressByKey(page, 'inspections.sign.submit');
   await captureScreen(page, 'inspections-unsent');
-  await page.getByRole('button', { name: /214 ·/ }).first().click();
+  await page
+    .getByRole('button', { name: /214, .* · / })
+    .first()
+    .click();
   await captureScreen(page, 'inspection-detail-unsent');
 });

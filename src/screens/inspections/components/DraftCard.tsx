@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { useConfirm } from '../../../components/ConfirmProvider';
+import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import type { DvirDraft } from '../../../domain/inspections/draft';
 import { useAction } from '../../../hooks/useAction';
@@ -35,10 +35,10 @@ export function DraftCard({ draft }: { draft: DvirDraft }): ReactNode {
         title={t('inspections.draft.title')}
         subtitle={t('inspections.draft.started', { time: format.dateTime(draft.startedAt) })}
         trailing={
-          <Button
-            variant="text"
-            size="compact"
-            label={t('inspections.draft.discard')}
+          <IconButton
+            variant="plain"
+            icon="trash-outline"
+            accessibilityLabel={t('inspections.draft.discard')}
             onPress={discardDraft}
           />
         }

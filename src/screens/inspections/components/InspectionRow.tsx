@@ -41,13 +41,13 @@ export function InspectionRow({ inspection, subject = 'vehicle' }: Props): React
     <ListRow
       icon={icon}
       tone={tone}
-      title={joinDetails(
+      title={
         subject === 'vehicle'
           ? t('common.unit', { unitNo: inspection.unitNo })
-          : inspection.driverName,
-        t(`inspections.types.${inspection.type}`),
-      )}
+          : inspection.driverName
+      }
       subtitle={joinDetails(
+        t(`inspections.types.${inspection.type}`),
         format.dateTime(inspection.signedAt),
         syncState !== 'synced' && t(`inspections.summary.${syncState}`),
       )}

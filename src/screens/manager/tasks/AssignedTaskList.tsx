@@ -52,24 +52,20 @@ export function AssignedTaskList({ driverId, actions, emptyAction }: Props): Rea
         </Column>
         {actions}
       </Row>
-      <QueryView query={query}>
-        {data => (
-          <CardList
-            items={flattenPages(data)}
-            getKey={task => task.id}
-            renderItem={task => (
-              <TaskRow
-                task={task}
-                showsDriver={!driverId}
-                onPress={() => navigation.navigate('TaskReview', { taskId: task.id })}
-              />
-            )}
-            empty={empty}
-            onRefresh={query.refetch}
-            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+      <CardList
+        items={query.currentData ? flattenPages(query.currentData) : []}
+        getKey={task => task.id}
+        renderItem={task => (
+          <TaskRow
+            task={task}
+            showsDriver={!driverId}
+            onPress={() => navigation.navigate('TaskReview', { taskId: task.id })}
           />
         )}
-      </QueryView>
+        empty={<QueryView query={query}>{() => empty}</QueryView>}
+        onRefresh={query.refetch}
+        onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+      />
     </>
   );
 }
