@@ -110,7 +110,7 @@ func prepareCoachingLinks(tx *gorm.DB, caller auth.Principal, task CoachingTask)
 
 // ListCoachingTasks returns a page of the fleet's coaching tasks.
 func (service Service) ListCoachingTasks(ctx context.Context, caller auth.Principal, cursor *string) (contract.CoachingTaskPage, error) {
-	query := selectCoaching(service.DB.WithContext(ctx)).Where("coaching_tasks.fleet_id = ?", caller.FleetID)
+	query := selectCoaching(service.DB.WithContext(ctx), caller).Where("coaching_tasks.fleet_id = ?", caller.FleetID)
 	tasks, nextCursor, err := database.FindPage(query, "coaching_tasks.created_at", "coaching_tasks.id", cursor,
 		func(task CoachingTask) database.SortKey { return database.SortKey{Time: task.CreatedAt, ID: task.ID} })
 	return contract.CoachingTaskPage{Items: convertCoachingTasks(tasks, caller.Location), NextCursor: nextCursor}, err
@@ -135,16 +135,16 @@ func (service Service) DeleteCoachingTask(ctx context.Context, caller auth.Princ
 }
 
 // listDriverCoaching returns the driver's open tasks, earliest due first, then those completed since completedSince.
-func listDriverCoaching(db *gorm.DB, driverID uuid.UUID, completedSince time.Time, location *time.Location) ([]contract.CoachingTask, error) {
+func listDriverCoaching(db *gorm.DB, caller auth.Principal, driverID uuid.UUID, completedSince time.Time) ([]contract.CoachingTask, error) {
 	var tasks []CoachingTask
-	err := selectCoaching(db).Where("coaching_tasks.driver_id = ?", driverID).
+	err := selectCoaching(db, caller).Where("coaching_tasks.driver_id = ?", driverID).
 		Where("coaching_tasks.completed_at IS NULL OR coaching_tasks.completed_at >= ?", completedSince).
 		Order("coaching_tasks.completed_at DESC NULLS FIRST, coaching_tasks.due_date, coaching_tasks.id").Find(&tasks).Error
-	return convertCoachingTasks(tasks, location), err
+	return convertCoachingTasks(tasks, caller.Location), err
 }
 
 func loadCoachingTask(db *gorm.DB, caller auth.Principal, taskID uuid.UUID) (CoachingTask, error) {
-	query := selectCoaching(db).Where("coaching_tasks.id = ? AND coaching_tasks.fleet_id = ?", taskID, caller.FleetID)
+	query := selectCoaching(db, caller).Where("coaching_tasks.id = ? AND coaching_tasks.fleet_id = ?", taskID, caller.FleetID)
 	if !caller.IsManager() {
 		query = query.Where("coaching_tasks.driver_id = ?", caller.UserID)
 	}
@@ -154,10 +154,13 @@ func loadCoachingTask(db *gorm.DB, caller auth.Principal, taskID uuid.UUID) (Coa
 }
 
 // selectCoaching omits a voided event, and a module that is no longer assigned, since the driver cannot view them.
-func selectCoaching(db *gorm.DB) *gorm.DB {
+// As in training, a driver reads a starter module's title in their own language.
+func selectCoaching(db *gorm.DB, caller auth.Principal) *gorm.DB {
+	translationKey := lo.Ternary(caller.IsManager(), "", string(caller.Locale))
 	return db.Model(&CoachingTask{}).Preload("Event", "voided_at IS NULL").
-		Select(`coaching_tasks.*, drivers.display_name AS driver_name, coaches.display_name AS coach_name, modules.title AS module_title,
-			coalesce(assignments.viewed_at, assignments.passed_at) IS NOT NULL AS is_module_viewed`).
+		Select(`coaching_tasks.*, drivers.display_name AS driver_name, coaches.display_name AS coach_name,
+			coalesce(modules.translations -> CAST(? AS text) ->> 'title', modules.title) AS module_title,
+			coalesce(assignments.viewed_at, assignments.passed_at) IS NOT NULL AS is_module_viewed`, translationKey).
 		Joins(`JOIN users drivers ON drivers.id = coaching_tasks.driver_id
 			LEFT JOIN users coaches ON coaches.id = coaching_tasks.created_by
 			LEFT JOIN training_assignments assignments

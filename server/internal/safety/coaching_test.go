@@ -107,3 +107,16 @@ func TestCoachingCanBeCompletedOnceItsModuleIsViewed(t *testing.T) {
 
 	assert.Equal(t, contract.SyncOutcomeAccepted, completeCoachingTask(driver, task).Outcome)
 }
+
+func TestCoachingNamesAStarterModuleInTheDriversLanguage(t *testing.T) {
+	manager := testutil.NewServer(t).CreateManager()
+	driver := manager.CreateDriver()
+	driver.Call(http.MethodPut, "/me", contract.ProfileRequest{DisplayName: "Maya Reyes", Locale: contract.LocaleEs}).RequireSuccess()
+	request := buildCoachingRequest(driver)
+	request.ModuleID = &testutil.Decode[[]contract.TrainingModuleSummary](manager.Call(http.MethodGet, "/training/modules", nil))[0].ID
+
+	createCoachingTask(manager, request)
+
+	summary := testutil.Decode[contract.SafetySummary](driver.Call(http.MethodGet, "/drivers/"+driver.User.ID.String()+"/safety", nil))
+	assert.Equal(t, "Una buena inspección previa al viaje", summary.CoachingTasks[0].Module.Title)
+}

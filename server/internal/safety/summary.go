@@ -56,7 +56,7 @@ func (service Service) GetSummary(ctx context.Context, caller auth.Principal, dr
 			summary.Events = append(summary.Events, entry)
 		}
 	}
-	summary.CoachingTasks, err = listDriverCoaching(db, driverID, current.start, location)
+	summary.CoachingTasks, err = listDriverCoaching(db, caller, driverID, current.start)
 	return summary, err
 }
 
