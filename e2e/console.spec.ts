@@ -4,7 +4,9 @@ import {
   callApi,
   createDriver,
   createManager,
+  createEmail,
   createVehicle,
+  findEmailBody,
   syncItems,
 } from './support/api';
 import { pressByKey } from './support/capture';
@@ -170,4 +172,48 @@ test('overdue coaching on Today opens the page that shows it', async ({ page }) 
   await pressButton(page, /^Coaching is overdue/);
 
   await expect(findText(page, 'Ease off at the first orange sign.')).toBeVisible();
+});
+
+test('a deactivated driver is reactivated from their page', async ({ page }) => {
+  const { manager, driver } = await createFleetWithDriver('ON', 5);
+  await callApi(manager, 'PATCH', `/users/${driver.user.id}`, { active: false });
+  await openDriverPage(page, manager);
+
+  await pressButton(page, 'Manage access');
+  await pressButton(page, 'Reactivate');
+  await pressButton(page, 'Confirm');
+
+  await expect(page.getByRole('group', { name: 'Drive: 11:00' })).toBeVisible();
+});
+
+test('a driver who became a manager is still named in their export', async ({ page }) => {
+  const { manager } = await createFleetWithDriver('ON', 5);
+  await openDriverPage(page, manager);
+  await pressButton(page, 'Manage access');
+  await pressButton(page, 'Make manager');
+  await pressButton(page, 'Confirm');
+  await expect(findText(page, /^Managers do not log hours/)).toBeVisible();
+
+  await pressButton(page, 'Export');
+
+  await expect(page.getByRole('button', { name: 'Drivers, José Muñoz' })).toBeVisible();
+});
+
+test('an invitation carries the code that replaced the old one', async ({ page }) => {
+  const manager = await createManager();
+  const { inviteCode: oldCode } = await callApi(manager, 'GET', '/fleet/invite-code');
+  const email = createEmail();
+  await openApp(page, manager);
+  await pressButton(page, /^Invite your drivers/);
+  await pressButton(page, 'Replace code');
+  await expect(findText(page, 'Replace the invite code?')).toBeVisible();
+  await pressButton(page, 'Replace code');
+  await expect(findText(page, 'Code replaced')).toBeVisible();
+
+  await fillFields(page, { 'Driver’s email': email });
+  await pressButton(page, 'Send invitation');
+
+  const { inviteCode } = await callApi(manager, 'GET', '/fleet/invite-code');
+  expect(inviteCode).not.toBe(oldCode);
+  await expect.poll(() => findEmailBody(email)).toContain(inviteCode);
 });

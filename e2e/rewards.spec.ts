@@ -1,4 +1,4 @@
-import { buildItem, createVehicle, listServerItems, syncItems } from './support/api';
+import { buildItem, createDriver, createVehicle, listServerItems, syncItems } from './support/api';
 import {
   chooseOption,
   expect,
@@ -17,6 +17,7 @@ import {
   syncSixDayStreak,
   waitForCachedData,
 } from './support/safety';
+import { getTimezoneAtHour } from './support/timezone';
 
 test.use({ timezoneId: AFTERNOON_TIMEZONE });
 
@@ -138,4 +139,34 @@ test('the recap opens by itself only once a day', async ({ page }) => {
 
   await expect(page.getByRole('radio', { name: 'Off Duty', checked: true })).toBeVisible();
   await expect(page.getByRole('heading', { name: "Today's recap" })).toBeHidden();
+});
+
+test('drivers with equal points share a rank', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  for (const name of ['Dev Okafor', 'Hana Kim']) {
+    await createKudos(manager, await createDriver(manager, name), 'Thank you.');
+  }
+  await openApp(page, driver);
+
+  await pressButton(page, 'Rewards');
+
+  await expect(page.getByRole('group', { name: /^Rank 1, .*, 5 points/ })).toHaveCount(2);
+  await expect(page.getByRole('group', { name: 'Rank 3, You, 0 points' })).toBeVisible();
+});
+
+test.describe('on a phone where it is morning', () => {
+  test.use({ timezoneId: getTimezoneAtHour(11) });
+
+  test("Off Duty opens no recap, although it is afternoon in the fleet's zone", async ({
+    page,
+  }) => {
+    const { driver } = await createAfternoonFleet();
+    await syncSixDayStreak(driver);
+    await openApp(page, driver);
+
+    await goOffDuty(page);
+
+    await expect(page.getByRole('radio', { name: 'Off Duty', checked: true })).toBeVisible();
+    await expect(page.getByRole('heading', { name: "Today's recap" })).toBeHidden();
+  });
 });

@@ -1,6 +1,16 @@
-import { callApi, createDriver, createManager, PASSWORD, signInToDemo } from '../support/api';
+import {
+  buildItem,
+  buildStatusChange,
+  callApi,
+  createDriver,
+  createManager,
+  PASSWORD,
+  signInToDemo,
+  syncItems,
+} from '../support/api';
 import { captureQueryStates, captureScreen, pressByKey, translate } from '../support/capture';
 import { openApp, pressButton, setOnline, test } from '../support/phone';
+import { getTimezoneAtHour } from '../support/timezone';
 
 test('Today and a driver', async ({ page }) => {
   await openApp(page, await signInToDemo('Dana'));
@@ -88,4 +98,22 @@ test('a quiet fleet with a deleted driver', async ({ page }) => {
   await pressByKey(page, 'common.back');
   await page.getByPlaceholder(await translate(page, 'console.members.search')).fill('Zed');
   await captureScreen(page, 'drivers-no-matches');
+});
+
+test('a fleet with an SOS, a violation and a driver near a limit', async ({ page }) => {
+  const manager = await createManager({ timezone: getTimezoneAtHour(16) });
+  const [luis, hana] = [
+    await createDriver(manager, 'Luis Torres'),
+    await createDriver(manager, 'Hana Kim'),
+  ];
+  await syncItems(luis, [buildStatusChange(luis, 'D', 450), buildItem(luis, 'sosFlag', {})]);
+  await syncItems(hana, [buildStatusChange(hana, 'D', 740), buildStatusChange(hana, 'SB', 40)]);
+  await openApp(page, manager);
+  await page.getByRole('button', { name: /^Luis Torres/ }).waitFor();
+  await captureScreen(page, 'today-urgent');
+  await pressByKey(page, 'today.allDrivers');
+  await captureScreen(page, 'drivers-urgent');
+  await pressByKey(page, 'common.tabs.Today', 'tab');
+  await pressByKey(page, 'today.items.violation');
+  await captureScreen(page, 'driver-violation');
 });

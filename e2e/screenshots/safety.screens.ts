@@ -99,7 +99,17 @@ test('coaching with a clip, until it is withdrawn', async ({ page }) => {
   await captureScreen(page, 'safety-coaching-closed');
 });
 
-test('a low score with reviewed events', async ({ page }) => {
+test('coaching opened from its notification before it loads', async ({ page }) => {
+  const { manager, driver } = await createAfternoonFleet();
+  await createCoachingTask(manager, driver);
+  await captureQueryStates(page, 'safety-coaching', '/drivers/*/safety', async () => {
+    await openApp(page, driver);
+    await pressByKey(page, 'notifications.title');
+    await pressButton(page, /Ease off at the first orange sign/);
+  });
+});
+
+test('a driver with reviewed events', async ({ page }) => {
   await openApp(page, await signInToDemo('Luis'));
   await pressByKey(page, 'safety.title');
   await waitForText(page, 'safety.reviewed');

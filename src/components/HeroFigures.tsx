@@ -22,11 +22,11 @@ export function HeroFigures({ figures }: { figures: Figure[] }): ReactNode {
           style={index > 0 && [styles.divided, { borderColor: colors.heroOverlay }]}
         >
           <AppText
-            variant="title"
+            variant="heading"
             color="onHero"
             align="center"
             isNumeric
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={1.3}
           >
             {value}
           </AppText>

@@ -16,10 +16,11 @@ import { findUnviewedMaterial } from '../../domain/safety/responses';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalValue } from '../../hooks/useLocalValue';
-import { useUserServices } from '../../hooks/useServices';
+import { useAccount, useUserServices } from '../../hooks/useServices';
 import type { LocalValueKey } from '../../services/LocalValues';
 import { spacing } from '../../theme/tokens';
 import { EventCard } from './components/EventCard';
+import { describeCoachingDate } from './describeCoachingDate';
 import { useCoachingChip } from './useCoachingChip';
 import { useOwnSafety } from './useOwnSafety';
 
@@ -67,7 +68,7 @@ export function CoachingScreen({ route }: StaticScreenProps<CoachingParams>): Re
   const { coachingTaskId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
+  const format = useFormat(useAccount().fleet.timezone);
   const { outbox, localValues } = useUserServices();
   const action = useAction();
   const query = useOwnSafety();
@@ -114,7 +115,7 @@ export function CoachingScreen({ route }: StaticScreenProps<CoachingParams>): Re
       header={
         <StackHeader
           title={t('safety.coaching.title')}
-          subtitle={task && t('safety.coaching.due', { date: format.logDate(task.dueDate) })}
+          subtitle={task && describeCoachingDate(t, format, task)}
         />
       }
       footer={footer}

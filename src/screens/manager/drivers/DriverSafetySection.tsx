@@ -27,7 +27,7 @@ export function DriverSafetySection({ driverId }: Props): ReactNode {
         {summary => (
           <RowGroup>
             <ScoreRow
-              title={t('rewards.safetyScore')}
+              title={t('safety.manager.score')}
               totals={{ ...summary, driverId }}
               leading={<TintedIcon icon="shield-checkmark-outline" tone="success" size="small" />}
             />

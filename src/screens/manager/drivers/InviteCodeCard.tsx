@@ -53,7 +53,7 @@ export function InviteCodeCard({ inviteCode }: { inviteCode: string }): ReactNod
           {t('console.invite.codeHint')}
         </AppText>
       </HeroCard>
-      <Row>
+      <Row align="stretch">
         <Button
           fill
           variant="secondary"

@@ -53,9 +53,7 @@ export function MembershipSheet({ user, onClose }: { user: User; onClose(): void
   };
   return (
     <Sheet title={user.displayName} onClose={onClose}>
-      <AppText color="muted">
-        {joinDetails(t(`common.roles.${user.role}`), user.email, user.licenceNo)}
-      </AppText>
+      <AppText color="muted">{joinDetails(t(`common.roles.${user.role}`), user.email)}</AppText>
       {listChanges(user).map(change => (
         <Button
           key={change}

@@ -56,7 +56,12 @@ function SentKudosList(): ReactNode {
 
 function FleetLeaderboard(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useGetLeaderboardQuery();
+  const inviteAction = {
+    label: t('console.invite.title'),
+    onPress: () => navigation.navigate('Invite'),
+  };
   return (
     <QueryView query={query}>
       {entries => (
@@ -64,14 +69,19 @@ function FleetLeaderboard(): ReactNode {
           items={entries}
           getKey={entry => entry.driverId}
           renderItem={entry => <LeaderboardRow entry={entry} />}
-          header={<SendKudosButton />}
+          header={entries.length > 0 ? <SendKudosButton /> : undefined}
           footer={
             <AppText variant="caption" color="muted" align="center">
               {t('rewards.leaderboardPeriod')}
             </AppText>
           }
           empty={
-            <EmptyState icon="trophy-outline" tone="warning" title={t('common.drivers.none')} />
+            <EmptyState
+              icon="trophy-outline"
+              tone="warning"
+              title={t('common.drivers.none')}
+              action={inviteAction}
+            />
           }
           onRefresh={query.refetch}
         />

@@ -13,6 +13,7 @@ import { joinDetails } from '../../../domain/text';
 import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAccount } from '../../../hooks/useServices';
+import { describeCoachingDate } from '../../safety/describeCoachingDate';
 import { EVENT_TYPE_ICONS } from '../../safety/eventTypes';
 import { useCoachingChip } from '../../safety/useCoachingChip';
 
@@ -44,9 +45,7 @@ export function ManagedCoachingCard({ task }: { task: CoachingTask }): ReactNode
             <Chip {...chip} />
           </Row>
           <AppText variant="caption" color="muted">
-            {task.completedAt
-              ? format.dateTime(task.completedAt)
-              : t('safety.coaching.due', { date: format.logDate(task.dueDate) })}
+            {describeCoachingDate(t, format, task)}
           </AppText>
         </Column>
       </Row>

@@ -131,9 +131,7 @@ export function SafetyEventFormScreen({
         label={t('safety.form.media')}
         accept={['video', 'image']}
         file={file.field.value ?? undefined}
-        errorText={
-          isUploading && file.fieldState.invalid ? t('safety.form.uploadInProgress') : undefined
-        }
+        errorText={isUploading && file.fieldState.invalid ? t('media.upload.wait') : undefined}
         onChange={uploadedFile => file.field.onChange(uploadedFile ?? null)}
         onUploadingChange={setIsUploading}
       />

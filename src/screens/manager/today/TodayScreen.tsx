@@ -28,7 +28,7 @@ export function TodayScreen(): ReactNode {
       <Avatar name={user.displayName} />
       <Column gap="none" fill>
         <Greeting />
-        <AppText variant="caption" color="muted" numberOfLines={1}>
+        <AppText variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {joinDetails(fleet.name, format.date(now))}
         </AppText>
       </Column>

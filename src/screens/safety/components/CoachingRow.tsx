@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { CoachingTask } from '../../../api/generated/endpoints';
 import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../hooks/useFormat';
+import { useAccount } from '../../../hooks/useServices';
+import { describeCoachingDate } from '../describeCoachingDate';
 import { useCoachingChip } from '../useCoachingChip';
 
 export function CoachingRow({ task }: { task: CoachingTask }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
+  const format = useFormat(useAccount().fleet.timezone);
   const chip = useCoachingChip(task);
   const fallbackTitle = task.event
     ? t(`safety.types.${task.event.type}`)
@@ -19,7 +21,7 @@ export function CoachingRow({ task }: { task: CoachingTask }): ReactNode {
       icon={task.module || task.event?.media ? 'play' : 'document-text'}
       tone="violet"
       title={task.module?.title ?? fallbackTitle}
-      subtitle={t('safety.coaching.due', { date: format.logDate(task.dueDate) })}
+      subtitle={describeCoachingDate(t, format, task)}
       chip={chip}
       onPress={() => navigation.navigate('Coaching', { coachingTaskId: task.id })}
     />
