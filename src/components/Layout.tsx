@@ -5,6 +5,8 @@ import { spacing, type Spacing } from '../theme/tokens';
 
 type Props = ViewProps & {
   gap?: Spacing;
+  /** The space between wrapped lines, where it differs from `gap`. */
+  rowGap?: Spacing;
   padding?: Spacing;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
@@ -14,10 +16,22 @@ type Props = ViewProps & {
 };
 
 function Stack(props: Props & { direction: 'row' | 'column' }): ReactNode {
-  const { direction, gap = 'md', padding, align, justify, fill, wrap, style, ...rest } = props;
+  const {
+    direction,
+    gap = 'md',
+    rowGap = gap,
+    padding,
+    align,
+    justify,
+    fill,
+    wrap,
+    style,
+    ...rest
+  } = props;
   const layout: ViewStyle = {
     flexDirection: direction,
-    gap: spacing[gap],
+    columnGap: spacing[gap],
+    rowGap: spacing[rowGap],
     padding: padding && spacing[padding],
     alignItems: align,
     justifyContent: justify,

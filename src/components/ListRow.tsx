@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useTheme } from '../theme/ThemeContext';
-import { spacing, type Tone } from '../theme/tokens';
+import type { Tone } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Chip, type ChipProps } from './Chip';
 import { Icon, type IconName } from './Icon';
@@ -41,7 +40,7 @@ export function ListRow(props: Props): ReactNode {
     <Row padding="md">
       {icon ? <TintedIcon icon={icon} tone={tone} size="small" /> : leading}
       <Column gap="none" fill>
-        <Row wrap gap="none" justify="space-between" style={styles.titleLine}>
+        <Row wrap rowGap="none" justify="space-between">
           <AppText variant="strong">{title}</AppText>
           {value ? (
             <AppText variant="caption" color="muted">
@@ -90,5 +89,3 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNo
   );
   return <ListRow {...props} trailing={control} />;
 }
-
-const styles = StyleSheet.create({ titleLine: { columnGap: spacing.md } });

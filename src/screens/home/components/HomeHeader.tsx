@@ -44,7 +44,7 @@ export function HomeHeader(): ReactNode {
       <Avatar name={user.displayName} />
       <Column gap="none" fill>
         <Greeting />
-        <Row wrap gap="none" style={styles.chips}>
+        <Row wrap gap="sm" rowGap="none" style={styles.chips}>
           <StatusChip onPress={() => setIsChoosingStatus(true)} />
           <VehicleChip />
         </Row>
@@ -59,5 +59,5 @@ export function HomeHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: spacing.sm, marginTop: -spacing.sm, marginBottom: -spacing.md },
+  chips: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -34,7 +34,7 @@ export function SpecialCategoryBar(): ReactNode {
     );
   }
   return (
-    <Row wrap gap="none" justify="space-between" style={styles.bar}>
+    <Row wrap gap="sm" rowGap="none" justify="space-between" style={styles.bar}>
       <VehicleChip />
       <Row gap="sm" style={styles.shrink}>
         {SPECIAL_CATEGORY_NAMES.map(category => (
@@ -57,6 +57,6 @@ export function SpecialCategoryBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { columnGap: spacing.sm, marginVertical: -spacing.md },
+  bar: { marginVertical: -spacing.md },
   shrink: { flexShrink: 1 },
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { DriverStatus } from '../../../api/generated/endpoints';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
@@ -13,7 +12,7 @@ import { getTimeLeft } from '../../../domain/driverStatus';
 import { joinDetails } from '../../../domain/text';
 import type { UnixSeconds } from '../../../domain/time';
 import { useFormat } from '../../../hooks/useFormat';
-import { dutyColors, spacing } from '../../../theme/tokens';
+import { dutyColors } from '../../../theme/tokens';
 import { describeTimeLeft } from './describeTimeLeft';
 
 const TEXT_COLORS = { available: 'text', nearLimit: 'warning', exhausted: 'danger' } as const;
@@ -53,7 +52,7 @@ export function DriverStatusRow({
             <AppText variant="strong">{displayName}</AppText>
             <Chip label={statusLabel} tone={dutyColors[status].tone} />
           </Row>
-          <Row gap="none" justify="space-between" wrap style={styles.details}>
+          <Row gap="sm" rowGap="none" justify="space-between" wrap>
             <AppText variant="caption" color="muted">
               {details}
             </AppText>
@@ -72,5 +71,3 @@ export function DriverStatusRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ details: { columnGap: spacing.sm } });
