@@ -31,7 +31,11 @@ window.phone = { simulator, runtime };
 document.addEventListener(
   'scroll',
   ({ target }) => {
-    if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden') {
+    if (
+      target instanceof HTMLElement &&
+      target.scrollTop !== 0 &&
+      getComputedStyle(target).overflowY === 'hidden'
+    ) {
       target.scrollTop = 0;
     }
   },
