@@ -33,7 +33,7 @@ func (service Service) publishReport(ctx context.Context, dvir Dvir, defects []D
 		body += fmt.Sprintf(" (+%d)", len(defects)-1)
 	}
 	notification.Service{Dependencies: service.Dependencies}.SendToManagers(ctx, notification.Notice{
-		Category: "work", Title: title, Body: notification.Text{En: body, Es: body},
+		Category: "fleet", Title: title, Body: notification.Text{En: body, Es: body},
 		Screen: "Console", Params: map[string]string{"tab": "defects"}, SubjectID: &dvir.DriverID,
 	}, dvir.FleetID)
 }
@@ -51,7 +51,7 @@ func (service Service) publishResolution(ctx context.Context, defect Defect, aff
 		}
 	}
 	notification.Service{Dependencies: service.Dependencies}.SendToUsers(ctx, notification.Notice{
-		Category: "work", Title: title, Body: notification.Text{En: defect.Note, Es: defect.Note},
+		Category: "fleet", Title: title, Body: notification.Text{En: defect.Note, Es: defect.Note},
 		Screen: "InspectionDetail", Params: map[string]string{"dvirId": defect.DvirID.String()},
 	}, *defect.ReportedBy)
 }

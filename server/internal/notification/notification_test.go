@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dutyline/server/internal/apiclient"
 	"dutyline/server/internal/contract"
 	"dutyline/server/internal/notification"
 	"dutyline/server/internal/testutil"
@@ -125,4 +126,15 @@ func TestEntryExpiresAfterNinetyDays(t *testing.T) {
 	var entryCount int64
 	require.NoError(t, driver.Server.DB.Model(&notification.Notification{}).Count(&entryCount).Error)
 	assert.Zero(t, entryCount)
+}
+
+func TestMutingWorkLeavesDefectsOn(t *testing.T) {
+	manager := testutil.NewServer(t).CreateManager()
+	muteCategory(manager, "work").RequireSuccess()
+
+	manager.CreateDriver().SubmitDvir(manager.CreateVehicle("214").ID, map[contract.DvirItemCode]contract.DefectReport{
+		contract.DvirItemCodeBrakes: apiclient.BuildDefectReport("Air leak", true),
+	})
+
+	assert.Len(t, listMissedPushes(manager, testutil.StartTime.Add(-time.Hour)), 1)
 }
