@@ -35,14 +35,16 @@ func (seed *seeder) seedMessages() {
 	if seed.err != nil {
 		return
 	}
+	seed.seedCancelledSos()
+	seed.seedAcknowledgedSos()
 	// The earlier seeds' notifications are history, so they do not count as unread.
+	seed.call(seed.manager, http.MethodPost, "/inbox/read", nil, nil)
 	for _, member := range seed.drivers {
 		seed.call(member.session, http.MethodPost, "/inbox/read", nil, nil)
 	}
 	for _, message := range demoMessages {
 		seed.runAt(seed.now.Add(-time.Duration(message.minutesAgo)*time.Minute), func() { seed.sendMessage(message) })
 	}
-	seed.seedAcknowledgedSos()
 }
 
 func (seed *seeder) sendMessage(message demoMessage) {
@@ -57,6 +59,16 @@ func (seed *seeder) sendMessage(message demoMessage) {
 	if message.isRead {
 		seed.call(reader, http.MethodPost, "/conversations/"+driverID.String()+"/read", contract.ReadReceiptRequest{MessageID: item.ID}, nil)
 	}
+}
+
+func (seed *seeder) seedCancelledSos() {
+	member, occurredAt := seed.drivers[4], seed.now.AddDate(0, 0, -9)
+	cancelledAt := occurredAt.Add(4 * time.Second)
+	flag := apiclient.BuildSyncItem(member.session.User, "sosFlag", occurredAt, contract.SosFlagPayload{
+		VehicleID: &member.vehicle.ID, Lat: new(36.154), Lon: new(-95.993), LocationName: new("Tulsa, OK"),
+	})
+	cancellation := apiclient.BuildSyncItem(member.session.User, "sosCancellation", cancelledAt, contract.SosCancellation{SosID: flag.ID})
+	seed.runAt(cancelledAt, func() { seed.sync(member.session, flag, cancellation) })
 }
 
 func (seed *seeder) seedAcknowledgedSos() {

@@ -89,6 +89,6 @@ func (seed *seeder) seedIncident(incident safetyIncident, moduleID *uuid.UUID) {
 	if incident.comment != "" {
 		addResponse("safetyAcknowledgement", contract.SafetyAcknowledgement{EventID: event.ID})
 		addResponse("safetyComment", contract.SafetyComment{EventID: event.ID, Text: incident.comment})
-		seed.sync(member.session, responses...)
+		seed.runAt(respondedAt, func() { seed.sync(member.session, responses...) })
 	}
 }
