@@ -1,13 +1,6 @@
-import {
-  buildItem,
-  buildStatusChange,
-  callApi,
-  createDriver,
-  createManager,
-  syncItems,
-} from './support/api';
+import { buildItem, buildStatusChange, callApi, createDriver, syncItems } from './support/api';
 import { fetchFileStatus, pressShutter } from './support/media';
-import { listMessages, openConnectedApp, sendMessage } from './support/messages';
+import { createFleet, listMessages, openConnectedApp, sendMessage } from './support/messages';
 import {
   expect,
   fillFields,
@@ -20,11 +13,6 @@ import {
   setPermission,
   test,
 } from './support/phone';
-
-async function createFleet() {
-  const manager = await createManager();
-  return { manager, driver: await createDriver(manager) };
-}
 
 async function listPushes(page) {
   const { displayedNotifications } = await getSimulatorState(page);

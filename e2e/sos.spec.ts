@@ -1,7 +1,5 @@
 import {
   callApi,
-  createDriver,
-  createManager,
   createVehicle,
   buildItem,
   findEmailBody,
@@ -10,6 +8,7 @@ import {
 } from './support/api';
 import { interceptApi } from './support/capture';
 import { pressShutter } from './support/media';
+import { createFleet } from './support/messages';
 import {
   expect,
   fillFields,
@@ -23,11 +22,6 @@ import {
   test,
 } from './support/phone';
 import { holdSos, raiseSosFlag } from './support/sos';
-
-async function createFleet() {
-  const manager = await createManager();
-  return { manager, driver: await createDriver(manager) };
-}
 
 async function listFlags(manager) {
   return (await callApi(manager, 'GET', '/sos-flags')).items;
@@ -195,3 +189,23 @@ test('SOS is reachable while a new phone cannot download the logs', async ({ pag
 
   await expect.poll(() => listOpenedLinks(page)).toEqual(['tel:911']);
 });
+
+for (const permissionStatus of ['granted', 'blocked']) {
+  test(`a second tap on Flag misses Cancel, with location ${permissionStatus}`, async ({
+    page,
+  }) => {
+    await openApp(page, (await createFleet()).driver);
+    await setPermission(page, 'location', permissionStatus);
+    await holdSos(page);
+    const flagButton = page.getByRole('button', { name: 'Flag emergency' });
+    const cancelButton = page.getByRole('button', { name: /^Cancel SOS/ });
+    await flagButton.hover();
+    const flagBox = await flagButton.boundingBox();
+
+    await flagButton.click();
+
+    await cancelButton.hover();
+    const cancelBox = await cancelButton.boundingBox();
+    expect(cancelBox.y + cancelBox.height).toBeLessThan(flagBox.y);
+  });
+}

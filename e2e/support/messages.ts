@@ -1,4 +1,4 @@
-import { buildItem, callApi, syncItems } from './api';
+import { buildItem, callApi, createDriver, createManager, syncItems } from './api';
 import { openApp } from './phone';
 
 export function sendMessage(sender, driver, text) {
@@ -18,4 +18,9 @@ export async function listMessages(reader, driver = reader) {
 /** Opens the app and waits until it receives realtime events. */
 export async function openConnectedApp(page, session) {
   await Promise.all([waitForSocket(page), openApp(page, session)]);
+}
+
+export async function createFleet() {
+  const manager = await createManager();
+  return { manager, driver: await createDriver(manager) };
 }

@@ -42,15 +42,15 @@ function OpenFlagsBanner({ flags }: { flags: SosFlag[] }): ReactNode {
       >
         <Icon name="alert-circle" size={26} color="onHero" />
         <Column gap="none" fill>
-          <AppText variant="strong" color="onHero">
+          <AppText maxFontSizeMultiplier={1.3} variant="strong" color="onHero">
             {title}
           </AppText>
-          <AppText variant="caption" color="onHero">
+          <AppText maxFontSizeMultiplier={1.3} variant="caption" color="onHero">
             {details}
           </AppText>
         </Column>
         <View style={[styles.action, { backgroundColor: colors.onHero }]}>
-          <AppText variant="strong" color="alarm">
+          <AppText maxFontSizeMultiplier={1.3} variant="strong" color="alarm">
             {t('common.open')}
           </AppText>
         </View>

@@ -63,6 +63,15 @@ export function SosChoices({ onFlagged }: { onFlagged(): void }): ReactNode {
   return (
     <>
       <AppText color="muted">{t('sos.sheetMessage')}</AppText>
+      {/* Above the choices, so that "Flag emergency" stays clear of where Cancel appears. */}
+      {!hasLocation && (
+        <Banner
+          tone="warning"
+          icon="location-outline"
+          title={t('sos.noLocationTitle')}
+          message={t('sos.noLocationMessage')}
+        />
+      )}
       <Choice
         isFilled
         icon="call"
@@ -78,14 +87,6 @@ export function SosChoices({ onFlagged }: { onFlagged(): void }): ReactNode {
         isBusy={flag.isRunning}
         onPress={flagEmergency}
       />
-      {!hasLocation && (
-        <Banner
-          tone="warning"
-          icon="location-outline"
-          title={t('sos.noLocationTitle')}
-          message={t('sos.noLocationMessage')}
-        />
-      )}
     </>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAcknowledgeSosFlagMutation, type SosFlag } from '../../api/generated/endpoints';
 import { buildMapUrl, formatCoordinates } from '../../domain/sos';
-import { joinDetails } from '../../domain/text';
 import { MINUTE_SECONDS, toUnixSeconds } from '../../domain/time';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,11 +20,26 @@ const STATUS_TONES: Record<SosFlag['status'], Tone> = {
   cancelled: 'neutral',
 };
 
-function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
+function Fact({
+  icon,
+  text,
+  detail,
+}: {
+  icon: IconName;
+  text: string;
+  detail?: string;
+}): ReactNode {
   return (
     <Row gap="sm">
       <Icon name={icon} size={18} color="muted" />
-      <AppText>{text}</AppText>
+      <Column gap="none" fill>
+        <AppText>{text}</AppText>
+        {detail && (
+          <AppText variant="caption" color="muted">
+            {detail}
+          </AppText>
+        )}
+      </Column>
     </Row>
   );
 }
@@ -44,8 +58,9 @@ export function SosFlagDetails({
   const [acknowledgeFlag] = useAcknowledgeSosFlagMutation();
   const acknowledgement = useAction();
   const mapLink = useAction();
-  const { lat, lon, unitNo, acknowledgedAt } = flag;
+  const { lat, lon, locationName, unitNo, acknowledgedAt } = flag;
   const position = lat !== undefined && lon !== undefined ? { lat, lon } : undefined;
+  const coordinates = position && formatCoordinates(position);
   const isLate = toUnixSeconds(flag.receivedAt) - toUnixSeconds(flag.occurredAt) > MINUTE_SECONDS;
   const acknowledgerName = flag.acknowledgedByName ?? t('sos.formerManager');
   return (
@@ -53,12 +68,14 @@ export function SosFlagDetails({
       <Row>
         <Avatar name={flag.driverName} />
         <Column gap="none" fill>
-          <AppText variant="heading">{flag.driverName}</AppText>
+          <Row wrap gap="xs" justify="space-between">
+            <AppText variant="heading">{flag.driverName}</AppText>
+            <Chip tone={STATUS_TONES[flag.status]} label={t(`sos.statuses.${flag.status}`)} />
+          </Row>
           <AppText variant="caption" color="muted">
             {unitNo ? t('common.unit', { unitNo }) : t('sos.noVehicle')}
           </AppText>
         </Column>
-        <Chip tone={STATUS_TONES[flag.status]} label={t(`sos.statuses.${flag.status}`)} />
       </Row>
       <Column gap="sm">
         <Fact icon="time-outline" text={format.dateTime(flag.occurredAt)} />
@@ -70,19 +87,14 @@ export function SosFlagDetails({
         )}
         <Fact
           icon="location-outline"
-          text={
-            position
-              ? joinDetails(flag.locationName, formatCoordinates(position))
-              : t('sos.noLocation')
-          }
+          text={locationName || coordinates || t('sos.noLocation')}
+          detail={locationName ? coordinates : undefined}
         />
         {acknowledgedAt && (
           <Fact
             icon="checkmark-done-outline"
-            text={joinDetails(
-              t('sos.stages.acknowledged.title', { name: acknowledgerName }),
-              format.time(acknowledgedAt),
-            )}
+            text={t('sos.stages.acknowledged.title', { name: acknowledgerName })}
+            detail={format.dateTime(acknowledgedAt)}
           />
         )}
       </Column>

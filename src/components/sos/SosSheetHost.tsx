@@ -13,7 +13,7 @@ import { useSosStatus } from './useSosStatus';
 
 function SosStatus({ progress, onClose }: { progress: SosProgress; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { notice, callAction, cancelAction, dismiss } = useSosStatus(progress);
+  const { notice, callAction, cancellation, dismiss } = useSosStatus(progress);
   const { title, message } = notice;
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`),
@@ -27,7 +27,13 @@ function SosStatus({ progress, onClose }: { progress: SosProgress; onClose(): vo
     <>
       <EmptyState {...notice} />
       {/* Away from where "Flag emergency" was, so that a double tap cannot cancel the flag. */}
-      {cancelAction && <Button variant="secondary" {...cancelAction} />}
+      {cancellation && (
+        <Button
+          variant="secondary"
+          label={t('sos.cancel', { count: cancellation.remainingSeconds })}
+          onPress={cancellation.onPress}
+        />
+      )}
       <Button variant="danger" icon="call" {...callAction} />
       <Button variant="text" label={t('common.done')} onPress={finish} />
     </>

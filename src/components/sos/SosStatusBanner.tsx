@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { SosProgress } from '../../domain/sos';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveSos } from '../../store/sosSelectors';
@@ -6,14 +7,15 @@ import { Banner } from '../Banner';
 import { useSosStatus } from './useSosStatus';
 
 function ActiveBanner({ progress }: { progress: SosProgress }): ReactNode {
-  const { stage, notice, callAction, cancelAction, dismiss } = useSosStatus(progress);
+  const { t } = useTranslation();
+  const { stage, notice, callAction, cancellation, dismiss } = useSosStatus(progress);
+  if (cancellation) {
+    const label = t('sos.cancelShort', { count: cancellation.remainingSeconds });
+    return <Banner {...notice} action={{ label, onPress: cancellation.onPress }} />;
+  }
   const shouldOfferCall = stage === 'queued' || stage === 'failed';
   return (
-    <Banner
-      {...notice}
-      action={cancelAction ?? (shouldOfferCall ? callAction : undefined)}
-      onDismiss={dismiss}
-    />
+    <Banner {...notice} action={shouldOfferCall ? callAction : undefined} onDismiss={dismiss} />
   );
 }
 

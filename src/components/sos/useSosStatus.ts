@@ -27,14 +27,12 @@ const STAGE_STYLES: Record<SosStage, { tone: Tone; icon: IconName }> = {
   cancelled: { tone: 'neutral', icon: 'close-circle-outline' },
 };
 
-type SosAction = { label: string; onPress(): void };
-
 type SosStatus = {
   stage: SosStage;
   notice: { tone: Tone; icon: IconName; title: string; message: string };
-  callAction: SosAction;
+  callAction: { label: string; onPress(): void };
   /** Present during the 10 seconds in which the flag can be cancelled. */
-  cancelAction?: SosAction;
+  cancellation?: { remainingSeconds: number; onPress(): void };
   /** Present once nothing more can happen to the flag. */
   dismiss?(): void;
 };
@@ -63,8 +61,8 @@ export function useSosStatus(localProgress: SosProgress): SosStatus {
     name: serverFlag?.acknowledgedByName ?? t('sos.formerManager'),
   };
   const isFinished = stage === 'acknowledged' || stage === 'cancelled' || stage === 'failed';
-  const cancelAction = {
-    label: t('sos.cancel', { count: cancellationSeconds }),
+  const cancellation = {
+    remainingSeconds: cancellationSeconds,
     onPress: () => run(() => services.outbox.enqueue('sosCancellation', { sosId })),
   };
   return {
@@ -78,7 +76,7 @@ export function useSosStatus(localProgress: SosProgress): SosStatus {
       label: t('sos.callNumber', values),
       onPress: () => run(() => callEmergencyNumber(services)),
     },
-    cancelAction: cancellationSeconds > 0 ? cancelAction : undefined,
+    cancellation: cancellationSeconds > 0 ? cancellation : undefined,
     dismiss: isFinished
       ? () => run(() => services.localValues.set(DISMISSED_SOS_ID, sosId))
       : undefined,
