@@ -34,14 +34,18 @@ export function NotificationSettingsScreen(): ReactNode {
         </RowGroup>
       )}
       <QueryView query={query}>
-        {preferences => <CategoryRows savedPreferences={preferences} />}
+        {preferences => (
+          <>
+            <CategoryRows savedPreferences={preferences} />
+            <AppText variant="caption" color="muted">
+              {t('notifications.choicesHint')}
+            </AppText>
+            <AppText variant="caption" color="muted">
+              {t(`notifications.${role}Hint`)}
+            </AppText>
+          </>
+        )}
       </QueryView>
-      <AppText variant="caption" color="muted">
-        {t('notifications.choicesHint')}
-      </AppText>
-      <AppText variant="caption" color="muted">
-        {t(`notifications.${role}Hint`)}
-      </AppText>
     </Screen>
   );
 }

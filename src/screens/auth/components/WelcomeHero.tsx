@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
@@ -15,10 +15,34 @@ import { LANGUAGE_NAMES } from '../../../i18n';
 import { useTheme } from '../../../theme/ThemeContext';
 import { radii, spacing } from '../../../theme/tokens';
 
+/** A shorter screen leaves out the drawing, so that more of the form shows. */
+const MINIMUM_DRAWING_SCREEN_HEIGHT = 720;
+
+function DutyLineDrawing(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.drawing}>
+      <Svg width={345} height={60}>
+        <Path
+          d="M0 4h90v50h30V30h110v24h24V30h72"
+          fill="none"
+          stroke={colors.onHero}
+          strokeOpacity={0.5}
+          strokeWidth={4}
+          strokeLinejoin="round"
+        />
+        <Circle cx={326} cy={30} r={14} fill={colors.heroOverlay} />
+        <Circle cx={326} cy={30} r={7} fill={colors.onHero} />
+      </Svg>
+    </View>
+  );
+}
+
 export function WelcomeHero(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const showsDrawing = useWindowDimensions().height >= MINIMUM_DRAWING_SCREEN_HEIGHT;
   const languageName = LANGUAGE_NAMES[useLocale()];
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   return (
@@ -43,31 +67,19 @@ export function WelcomeHero(): ReactNode {
             </AppText>
           </Touchable>
         </Row>
-        <AppText variant="display" color="onHero">
+        <AppText variant="display" color="onHero" maxFontSizeMultiplier={1.15}>
           {t('auth.tagline')}
         </AppText>
       </Column>
-      <View aria-hidden>
-        <Svg width={345} height={60}>
-          <Path
-            d="M0 4h90v50h30V30h110v24h24V30h72"
-            fill="none"
-            stroke={colors.onHero}
-            strokeOpacity={0.5}
-            strokeWidth={4}
-            strokeLinejoin="round"
-          />
-          <Circle cx={326} cy={30} r={14} fill={colors.heroOverlay} />
-          <Circle cx={326} cy={30} r={7} fill={colors.onHero} />
-        </Svg>
-      </View>
+      {showsDrawing && <DutyLineDrawing />}
       {isChoosingLanguage && <LanguageSheet onClose={() => setIsChoosingLanguage(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, paddingBottom: radii.sheet + spacing.xl },
+  hero: { flexGrow: 1, paddingBottom: radii.sheet },
+  drawing: { paddingBottom: spacing.xl },
   language: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -59,7 +59,7 @@ export function Composer({ driverId }: { driverId: string }): ReactNode {
           placeholder={t('messages.input')}
           placeholderTextColor={colors.muted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={1.3}
           maxLength={fieldRules.MessagePayload.text.maxLength}
           value={draft}
           onChangeText={saveDraft}

@@ -7,7 +7,6 @@ import {
   type OptionalNotificationCategory,
 } from '../../../api/generated/endpoints';
 import { RowGroup } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { ListRow, SwitchRow } from '../../../components/ListRow';
 import { useToast } from '../../../components/ToastProvider';
 import { describeError } from '../../../i18n/describeError';
@@ -64,7 +63,7 @@ export function CategoryRows({
         {...CATEGORY_STYLES.sos}
         title={t('notifications.categories.sos')}
         subtitle={t('notifications.categoryHints.sos')}
-        trailing={<Chip icon="lock-closed" label={t('notifications.alwaysOn')} />}
+        chip={{ icon: 'lock-closed', label: t('notifications.alwaysOn') }}
       />
       {OPTIONAL_CATEGORIES.map(category => (
         <SwitchRow

@@ -27,13 +27,11 @@ export function InboxRow({ entry, timeLabel, onPress }: Props): ReactNode {
               {entry.body}
             </AppText>
           ) : null}
-        </Column>
-        <Column gap="xs" align="flex-end">
-          <AppText variant="caption" color="muted">
+          <AppText variant="small" color="muted">
             {timeLabel}
           </AppText>
-          {isUnread && <Icon name="ellipse" size={10} color="accent" />}
         </Column>
+        {isUnread && <Icon name="ellipse" size={10} color="accent" />}
       </Row>
     </Touchable>
   );
