@@ -33,6 +33,7 @@ const lightColors = {
   border: '#E2E8F0',
   success: '#15803D',
   warning: '#B45309',
+  bronze: '#B45309',
   danger: '#DC2626',
   /** The fill of SOS and of count badges, under white text in both themes. */
   alarm: '#DC2626',
@@ -58,6 +59,7 @@ const darkColors: typeof lightColors = {
   border: '#2E3B52',
   success: '#4ADE80',
   warning: '#FBBF24',
+  bronze: '#D0793B',
   danger: '#F87171',
 };
 

@@ -10,7 +10,7 @@ import { useAccount } from '../../../hooks/useServices';
 import { useTheme } from '../../../theme/ThemeContext';
 import { radii, spacing, type ColorName } from '../../../theme/tokens';
 
-const MEDAL_COLORS: ColorName[] = ['heroWarning', 'muted', 'warning'];
+const MEDAL_COLORS: ColorName[] = ['heroWarning', 'muted', 'bronze'];
 
 export function LeaderboardRow({ entry }: { entry: LeaderboardEntry }): ReactNode {
   const { t } = useTranslation();
