@@ -10,7 +10,6 @@ import {
 } from '../support/api';
 import { captureQueryStates, captureScreen, pressByKey, translate } from '../support/capture';
 import { openApp, pressButton, setOnline, test } from '../support/phone';
-import { getTimezoneAtHour } from '../support/timezone';
 
 test('Today and a driver', async ({ page }) => {
   await openApp(page, await signInToDemo('Dana'));
@@ -101,7 +100,7 @@ test('a quiet fleet with a deleted driver', async ({ page }) => {
 });
 
 test('a fleet with an SOS, a violation and a driver near a limit', async ({ page }) => {
-  const manager = await createManager({ timezone: getTimezoneAtHour(16) });
+  const manager = await createManager();
   const [luis, hana] = [
     await createDriver(manager, 'Luis Torres'),
     await createDriver(manager, 'Hana Kim'),
