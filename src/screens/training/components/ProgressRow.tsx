@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TrainingProgress } from '../../../api/generated/endpoints';
 import { ListRow } from '../../../components/ListRow';
+import { joinDetails } from '../../../domain/text';
 import { getTrainingStatus, type TrainingStatus } from '../../../domain/training';
 import type { Tone } from '../../../theme/tokens';
 
@@ -20,7 +21,7 @@ type Props = {
   onPress?(): void;
 };
 
-/** One driver's state in one module. Without `leading`, it shows the module's icon, and no chip until the module is started. */
+/** One driver's state in one module. Without `leading` it is a module's row, whose long title leaves no room for a chip. */
 export function ProgressRow({ title, subtitle, progress, leading, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const status = getTrainingStatus(progress);
@@ -30,15 +31,18 @@ export function ProgressRow({ title, subtitle, progress, leading, onPress }: Pro
     isPassed && scorePct !== undefined
       ? t('training.passedWithScore', { scorePct })
       : t(`training.statuses.${status}`, { scorePct });
-  const moduleIcon = isPassed ? 'ribbon-outline' : 'school-outline';
-  const isChipHidden = status === 'notStarted' && !leading;
+  if (leading) {
+    const chip = { label, tone: TONES[status] };
+    return (
+      <ListRow title={title} subtitle={subtitle} chip={chip} leading={leading} onPress={onPress} />
+    );
+  }
+  const hasResult = status === 'viewed' || scorePct !== undefined;
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
-      chip={isChipHidden ? undefined : { label, tone: TONES[status] }}
-      leading={leading}
-      icon={leading ? undefined : moduleIcon}
+      subtitle={joinDetails(subtitle, hasResult && label)}
+      icon={isPassed ? 'ribbon-outline' : 'school-outline'}
       tone={isPassed ? 'success' : 'violet'}
       onPress={onPress}
     />
