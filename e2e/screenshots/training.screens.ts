@@ -58,6 +58,7 @@ test("a driver's training", async ({ page }) => {
   await pressButton(page, /^Backing into a dock/);
   await captureScreen(page, 'training-image-card');
   await pressByKey(page, 'common.next');
+  await page.getByRole('heading', { name: 'Back toward your own side' }).waitFor();
   await captureScreen(page, 'training-text-card');
 });
 
