@@ -4679,6 +4679,10 @@ components:
         - title
         - driverIds
       properties:
+        requestId:
+          type: string
+          format: uuid
+          description: A client UUID. A repeated request with the same values creates no second task.
         formId:
           $ref: "#/components/schemas/Id"
         title:

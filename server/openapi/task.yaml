@@ -158,6 +158,10 @@ components:
       additionalProperties: false
       required: [formId, title, driverIds]
       properties:
+        requestId:
+          type: string
+          format: uuid
+          description: A client UUID. A repeated request with the same values creates no second task.
         formId: { $ref: '#/components/schemas/Id' }
         title: { $ref: '#/components/schemas/Name' }
         driverIds:

@@ -30,7 +30,8 @@ func (service Service) Assign(ctx context.Context, fleetID uuid.UUID, request co
 		return nil, apperror.NewInvalidField("dueAt", "range", "dueAt %s is more than a year from now", request.DueAt)
 	}
 	title := strings.TrimSpace(request.Title)
-	var tasks []Task
+	requestID := lo.FromPtrOr(request.RequestID, uuid.New())
+	var tasks, newTasks []Task
 	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := account.RequireActiveDrivers(tx, fleetID, request.DriverIds...); err != nil {
 			return err
@@ -40,24 +41,35 @@ func (service Service) Assign(ctx context.Context, fleetID uuid.UUID, request co
 		if err != nil {
 			return database.MapNotFound(err, "form", request.FormID)
 		}
-		newTasks := lo.Map(request.DriverIds, func(driverID uuid.UUID, _ int) Task {
+		requestedTasks := lo.Map(request.DriverIds, func(driverID uuid.UUID, _ int) Task {
 			return Task{
-				ID: uuid.New(), FleetID: fleetID, DriverID: driverID, FormID: &form.ID, Title: title,
+				ID: deriveTaskID(requestID, driverID, request), FleetID: fleetID, DriverID: driverID, FormID: &form.ID, Title: title,
 				Tiles: form.Tiles, Answers: []contract.TaskAnswer{}, DueAt: request.DueAt, CreatedAt: now,
 			}
 		})
-		if err := tx.Create(&newTasks).Error; err != nil {
+		taskIDs := lo.Map(requestedTasks, func(task Task, _ int) uuid.UUID { return task.ID })
+		var storedIDs []uuid.UUID
+		if err := tx.Model(&Task{}).Where("id IN ?", taskIDs).Pluck("id", &storedIDs).Error; err != nil {
+			return fmt.Errorf("find the tasks of request %s: %w", requestID, err)
+		}
+		newTasks = lo.WithoutBy(requestedTasks, func(task Task) uuid.UUID { return task.ID }, storedIDs...)
+		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).CreateInBatches(newTasks, len(requestedTasks)).Error; err != nil {
 			return fmt.Errorf("insert %d tasks: %w", len(newTasks), err)
 		}
-		taskIDs := lo.Map(newTasks, func(task Task, _ int) uuid.UUID { return task.ID })
 		return selectTasks(tx, fleetID).Order("users.display_name").Find(&tasks, "tasks.id IN ?", taskIDs).Error
 	})
 	if err != nil {
 		return nil, err
 	}
 	service.Realtime.PublishChange(ctx, realtime.ToManagersAnd(fleetID, request.DriverIds...), "Tasks", "Overview")
-	service.notifyDrivers(ctx, notification.Text{En: "New task", Es: "Nueva tarea"}, title, request.DriverIds...)
+	newDriverIDs := lo.Map(newTasks, func(task Task, _ int) uuid.UUID { return task.DriverID })
+	service.notifyDrivers(ctx, notification.Text{En: "New task", Es: "Nueva tarea"}, title, newDriverIDs...)
 	return convertTasks(tasks), nil
+}
+
+// deriveTaskID returns the same ID for a retry, and another one if the manager has changed the task since.
+func deriveTaskID(requestID, driverID uuid.UUID, request contract.TaskAssignmentRequest) uuid.UUID {
+	return uuid.NewSHA1(requestID, fmt.Appendf(nil, "%s %s %d %s", driverID, request.FormID, lo.FromPtr(request.DueAt).Unix(), request.Title))
 }
 
 // Cancel withdraws an open task. The row stays, because an offline phone may still send its answers.

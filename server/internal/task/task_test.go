@@ -93,6 +93,41 @@ func TestAssignmentGivesEachDriverATask(t *testing.T) {
 	assert.Len(t, listOwnTasks(second), 1)
 }
 
+func TestRepeatedAssignmentCreatesOneTask(t *testing.T) {
+	fleet := createFixture(t)
+	driver := fleet.manager.CreateDriver()
+	request := contract.TaskAssignmentRequest{RequestID: new(uuid.New()), FormID: fleet.form.ID, Title: "Deliver", DriverIds: []uuid.UUID{driver.User.ID}}
+	fleet.manager.Call(http.MethodPost, "/tasks", request).RequireSuccess()
+
+	repeated := testutil.Decode[[]contract.Task](fleet.manager.Call(http.MethodPost, "/tasks", request))
+
+	assert.Len(t, repeated, 1)
+	assert.Equal(t, repeated, listOwnTasks(driver))
+}
+
+func TestRepeatedAssignmentNotifiesOnce(t *testing.T) {
+	fleet := createFixture(t)
+	driver := fleet.manager.CreateDriver()
+	request := contract.TaskAssignmentRequest{RequestID: new(uuid.New()), FormID: fleet.form.ID, Title: "Deliver", DriverIds: []uuid.UUID{driver.User.ID}}
+	fleet.manager.Call(http.MethodPost, "/tasks", request).RequireSuccess()
+
+	fleet.manager.Call(http.MethodPost, "/tasks", request).RequireSuccess()
+
+	assert.Len(t, testutil.Decode[contract.InboxPage](driver.Call(http.MethodGet, "/notifications", nil)).Items, 1)
+}
+
+func TestChangedAssignmentIsNotTakenForARetry(t *testing.T) {
+	fleet := createFixture(t)
+	driver := fleet.manager.CreateDriver()
+	request := contract.TaskAssignmentRequest{RequestID: new(uuid.New()), FormID: fleet.form.ID, Title: "Deliver", DriverIds: []uuid.UUID{driver.User.ID}}
+	fleet.manager.Call(http.MethodPost, "/tasks", request).RequireSuccess()
+
+	request.Title = "Pick up"
+	tasks := testutil.Decode[[]contract.Task](fleet.manager.Call(http.MethodPost, "/tasks", request))
+
+	assert.Equal(t, "Pick up", tasks[0].Title)
+}
+
 func TestAssignmentRefusesAnotherFleetsRecords(t *testing.T) {
 	fleet := createFixture(t)
 	otherManager := fleet.manager.Server.CreateManager()

@@ -2247,6 +2247,8 @@ export type TaskPage = {
   nextCursor?: string;
 };
 export type TaskAssignmentRequest = {
+  /** A client UUID. A repeated request with the same values creates no second task. */
+  requestId?: string;
   formId: Id;
   title: Name;
   driverIds: Id[];

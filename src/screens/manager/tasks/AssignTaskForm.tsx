@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 import { useAssignTaskMutation, type Form } from '../../../api/generated/endpoints';
 import { fieldRules } from '../../../api/generated/fieldRules';
 import { DriverPickerField } from '../../../components/form/DriverPickerField';
@@ -29,6 +30,7 @@ export function AssignTaskForm({ forms }: { forms: Form[] }): ReactNode {
   const { clock } = useRuntime();
   const showToast = useToast();
   const [assignTask] = useAssignTaskMutation();
+  const [requestId] = useState(() => createUuid());
   const nextHour = Math.ceil(clock.getNow() / HOUR_SECONDS) * HOUR_SECONDS;
   const form = useForm<AssignmentValues>({
     defaultValues: {
@@ -54,6 +56,7 @@ export function AssignTaskForm({ forms }: { forms: Form[] }): ReactNode {
   const submission = useSubmit(form, async ({ hasDueTime, dueAt, ...request }) => {
     const tasks = await assignTask({
       ...request,
+      requestId,
       dueAt: hasDueTime ? toTimestamp(dueAt) : undefined,
     }).unwrap();
     showToast({ tone: 'success', message: t('tasks.assign.done', { count: tasks.length }) });
@@ -75,17 +78,17 @@ export function AssignTaskForm({ forms }: { forms: Form[] }): ReactNode {
       submitLabel={t('tasks.assign.submit')}
       submission={submission}
     >
-            <SelectField
-              label={t('tasks.assign.form')}
-              choices={forms.map(({ id, name, tiles }) => ({
-                value: id,
-                label: name,
-                description: t('tasks.stepCount', { count: tiles.length }),
-              }))}
-              value={formChoice.field.value}
-              onChange={chooseForm}
-              errorText={formChoice.fieldState.error?.message}
-            />
+      <SelectField
+        label={t('tasks.assign.form')}
+        choices={forms.map(({ id, name, tiles }) => ({
+          value: id,
+          label: name,
+          description: t('tasks.stepCount', { count: tiles.length }),
+        }))}
+        value={formChoice.field.value}
+        onChange={chooseForm}
+        errorText={formChoice.fieldState.error?.message}
+      />
       <FormTextField
         control={control}
         name="title"
