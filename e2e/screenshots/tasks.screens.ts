@@ -126,7 +126,10 @@ test('one driver’s tasks', async ({ page }) => {
   await openConsoleTab(page, 'drivers');
   await pressButton(page, /^Maya Reyes/);
   await pressByKey(page, 'drivers.sections.work', 'tab');
-  await pressByKey(page, 'tasks.manager.seeAll');
+  await page.getByRole('button', { name: await translate(page, 'tasks.manager.seeAll') }).waitFor();
+  await captureQueryStates(page, 'driver-task-list', '/tasks*', () =>
+    pressByKey(page, 'tasks.manager.seeAll'),
+  );
   await captureScreen(page, 'driver-task-list');
 });
 
@@ -175,4 +178,10 @@ test('editing a form', async ({ page }) => {
   await captureScreen(page, 'form-editor');
   await pressByKey(page, 'tasks.forms.delete');
   await captureScreen(page, 'form-editor-delete');
+  await pressByKey(page, 'common.close');
+  // The demo fleet is shared, so the save must not reach the server.
+  await setOnline(page, false);
+  await page.getByRole('textbox').first().fill('Proof of delivery, reefer');
+  await pressByKey(page, 'common.save');
+  await captureScreen(page, 'form-editor-unsaved');
 });

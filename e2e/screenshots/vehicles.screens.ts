@@ -93,6 +93,9 @@ test('one driver’s reports', async ({ page }) => {
   await openConsoleTab(page, 'drivers');
   await pressButton(page, /^Maya Reyes/);
   await pressByKey(page, 'drivers.sections.inspections', 'tab');
-  await pressByKey(page, 'inspections.seeAll');
+  await page.getByRole('button', { name: await translate(page, 'inspections.seeAll') }).waitFor();
+  await captureQueryStates(page, 'driver-inspection-list', '/dvirs*', () =>
+    pressByKey(page, 'inspections.seeAll'),
+  );
   await captureScreen(page, 'driver-inspection-list');
 });
