@@ -24,6 +24,13 @@ async function createTask(kindsByLabel) {
   return { manager, driver, task: await assignWorkflow(manager, driver, kindsByLabel) };
 }
 
+function scrollUntilVisible(page, locator) {
+  return expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(locator).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 15_000 });
+}
+
 async function openWorkflow(page) {
   await pressButton(page, 'Tasks, 1 to see');
   await pressButton(page, /^Deliver load 4471/);
@@ -244,4 +251,26 @@ test('a task that is assigned for next week arrives under Upcoming', async ({ pa
 
   await openTab(page, 'Upcoming · 1');
   await expect(findText(page, 'Deliver load 4471')).toBeVisible();
+});
+
+test('a page of tasks that fails to load can be retried', async ({ page }) => {
+  const { manager, driver } = await createFleet();
+  const [{ id: formId }] = await callApi(manager, 'GET', '/forms');
+  for (let loadNumber = 1; loadNumber <= 51; loadNumber += 1) {
+    await callApi(manager, 'POST', '/tasks', {
+      formId,
+      title: `Load ${loadNumber}`,
+      driverIds: [driver.user.id],
+    });
+  }
+  await page.route(/\/api\/tasks\?.*cursor=[^&]/, route => route.abort());
+  await openApp(page, manager);
+  await openConsoleTab(page, 'assign');
+  await page.getByRole('button', { name: /^Load 51,/ }).hover();
+  await scrollUntilVisible(page, findText(page, 'No connection'));
+
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+
+  await expect(page.getByRole('button', { name: /^Load 1,/ })).toBeAttached();
 });

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeContext';
 import { radii, spacing } from '../theme/tokens';
 import { Divider } from './Layout';
+import { NextPageState, type Pagination } from './NextPageState';
 import { useRefreshControl } from './useRefreshControl';
 
 type Props<Item> = {
@@ -15,12 +16,13 @@ type Props<Item> = {
   footer?: ReactElement;
   empty: ReactElement;
   onRefresh?(): unknown;
-  onEndReached?(): void;
+  /** Loads the next page when the end of the list is near. */
+  pagination?: Pagination;
 };
 
 /** A virtualized list. Put it in a `Screen` with `isScrollable={false}`. */
 export function CardList<Item>(props: Props<Item>): ReactNode {
-  const { items, renderItem, layout = 'rows', header, footer } = props;
+  const { items, renderItem, layout = 'rows', header, footer, pagination } = props;
   const { colors } = useTheme();
   const renderRow = (item: Item, index: number): ReactElement => (
     <View
@@ -34,6 +36,9 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
       {renderItem(item)}
     </View>
   );
+  // After a failure the footer changes the list's length, which would request the page without end.
+  const handleEndReached = (): unknown =>
+    pagination?.hasNextPage && !pagination.isFetchNextPageError && pagination.fetchNextPage();
   return (
     <FlatList
       data={items}
@@ -46,10 +51,15 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
         )
       }
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {pagination && <NextPageState pagination={pagination} />}
+          {footer}
+        </View>
+      }
       ListEmptyComponent={props.empty}
       refreshControl={useRefreshControl(props.onRefresh)}
-      onEndReached={() => props.onEndReached?.()}
+      onEndReached={handleEndReached}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}

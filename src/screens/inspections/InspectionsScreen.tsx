@@ -95,7 +95,7 @@ export function InspectionsScreen(): ReactNode {
           </QueryView>
         }
         onRefresh={query.refetch}
-        onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+        pagination={query}
       />
     </Screen>
   );

@@ -62,7 +62,7 @@ export function InboxScreen(): ReactNode {
               />
             }
             onRefresh={query.refetch}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+            pagination={query}
           />
         )}
       </QueryView>

@@ -83,7 +83,7 @@ function RewardsList({
       empty={emptyFeed}
       footer={footer}
       onRefresh={() => Promise.all([onRefresh(), kudosQuery.refetch()])}
-      onEndReached={() => isExpanded && kudosQuery.hasNextPage && kudosQuery.fetchNextPage()}
+      pagination={isExpanded ? kudosQuery : undefined}
     />
   );
 }

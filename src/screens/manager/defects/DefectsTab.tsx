@@ -52,7 +52,7 @@ export function DefectsTab(): ReactNode {
             )}
             empty={empty}
             onRefresh={query.refetch}
-            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+            pagination={query}
           />
         )}
       </QueryView>

@@ -80,7 +80,7 @@ export function DocumentsSection(): ReactNode {
             />
           }
           onRefresh={query.refetch}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+          pagination={query}
         />
       )}
     </QueryView>

@@ -47,7 +47,7 @@ function SentKudosList(): ReactNode {
             />
           }
           onRefresh={query.refetch}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+          pagination={query}
         />
       )}
     </QueryView>

@@ -56,7 +56,7 @@ export function RoutesSection(): ReactNode {
               />
             }
             onRefresh={query.refetch}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+            pagination={query}
           />
         )}
       </QueryView>

@@ -75,7 +75,7 @@ function EventList(): ReactNode {
             />
           }
           onRefresh={query.refetch}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+          pagination={query}
         />
       )}
     </QueryView>
@@ -103,7 +103,7 @@ function CoachingList(): ReactNode {
             />
           }
           onRefresh={query.refetch}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+          pagination={query}
         />
       )}
     </QueryView>

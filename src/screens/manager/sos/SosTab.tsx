@@ -42,7 +42,7 @@ export function SosTab(): ReactNode {
             />
           }
           onRefresh={query.refetch}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+          pagination={query}
         />
       )}
     </QueryView>

@@ -64,7 +64,7 @@ export function AssignedTaskList({ driverId, actions, emptyAction }: Props): Rea
         )}
         empty={<QueryView query={query}>{() => empty}</QueryView>}
         onRefresh={query.refetch}
-        onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+        pagination={query}
       />
     </>
   );

@@ -34,7 +34,7 @@ export function InspectionList({ filter, header }: Props): ReactNode {
         </QueryView>
       }
       onRefresh={useRefreshAll()}
-      onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+      pagination={query}
     />
   );
 }
