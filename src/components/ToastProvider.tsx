@@ -9,12 +9,15 @@ import {
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/ThemeContext';
-import { radii, spacing } from '../theme/tokens';
+import { MINIMUM_TARGET_SIZE, radii, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 
 const VISIBLE_MS = { success: 3000, danger: 6000 };
+
+/** Below the header, so that Back and SOS stay in view. */
+const TOP_OFFSET = MINIMUM_TARGET_SIZE + 2 * spacing.md;
 
 type Toast = { message: string; tone: keyof typeof VISIBLE_MS };
 
@@ -42,7 +45,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={[styles.layer, { top: insets.top + spacing.md }]}>
+        <View style={[styles.layer, { top: insets.top + TOP_OFFSET }]}>
           <Row
             role="status"
             gap="sm"
