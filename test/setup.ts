@@ -1,3 +1,4 @@
+import { cleanup } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { stopStartedRuntimes } from './startedRuntimes';
 
@@ -15,6 +16,8 @@ setUpTests();
 beforeEach(() => jest.useFakeTimers({ now: new Date('2026-06-10T15:00:00Z') }));
 
 afterEach(() => {
+  // Stopping a runtime changes its store, which must not render a screen outside the test.
+  cleanup();
   stopStartedRuntimes();
   jest.clearAllTimers();
 });

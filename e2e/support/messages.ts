@@ -6,7 +6,7 @@ export function sendMessage(sender, driver, text) {
 }
 
 /** Resolves once the next socket is ready. Call it before the action that opens the socket. */
-export async function waitForSocket(page) {
+async function waitForSocket(page) {
   const socket = await page.waitForEvent('websocket');
   await socket.waitForEvent('framereceived');
 }

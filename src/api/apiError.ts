@@ -4,7 +4,7 @@ import type { ErrorBody } from './generated/endpoints';
 /** A serializable failure. `status` is absent when no response arrived. */
 export type ApiError = ErrorBody & { status?: number };
 
-export function isApiError(error: unknown): error is ApiError {
+function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'code' in error && 'fieldErrors' in error;
 }
 

@@ -6,7 +6,7 @@ export const FORMAT_VERSION = 1;
 
 type Row<Value> = { formatVersion: number; value: Value };
 
-export function getUserKeyPrefix(userId: string): string {
+function getUserKeyPrefix(userId: string): string {
   return `user/${userId}/`;
 }
 

@@ -10,7 +10,7 @@ const NO_VEHICLES: Vehicle[] = [];
 const selectConditionQuery = api.endpoints.getFleetCondition.select();
 const selectVehiclesQuery = api.endpoints.listVehicles.select();
 
-export function selectFleetCondition(state: RootState): FleetCondition {
+function selectFleetCondition(state: RootState): FleetCondition {
   return selectConditionQuery(state).data ?? EMPTY_CONDITION;
 }
 

@@ -2,7 +2,7 @@ import type { Locale } from '../../api/generated/endpoints';
 import { convertFromKm, convertToKm, type DistanceUnit } from '../distance';
 import { parseTypedNumber } from '../typedNumber';
 
-export const MAX_ODOMETER_KM = 3_000_000;
+const MAX_ODOMETER_KM = 3_000_000;
 
 /** Odometers show tenths at most, so three digits after a mark can only be a group. */
 const MAX_FRACTION_DIGITS = 1;
