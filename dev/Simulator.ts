@@ -9,6 +9,7 @@ export type SimulatorState = {
   isOnline: boolean;
   isForeground: boolean;
   isDisplayKeptOn: boolean;
+  isCameraWorking: boolean;
   permissions: Record<PermissionName, PermissionStatus>;
   gps: { hasSignal: boolean; speedKmh: number; lat: number; lon: number; accuracyMeters: number };
   ongoingNotification?: OngoingNotification;
@@ -22,6 +23,7 @@ const INITIAL_STATE: SimulatorState = {
   isOnline: true,
   isForeground: true,
   isDisplayKeptOn: false,
+  isCameraWorking: true,
   permissions: {
     location: 'granted',
     notifications: 'granted',

@@ -1,5 +1,13 @@
-import { useEffect, useImperativeHandle, useRef, type CSSProperties, type ReactNode } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ComponentType,
+  type CSSProperties,
+  type ReactNode,
+} from 'react';
 import type { CameraProps } from '../../src/native/types/media';
+import type { Simulator } from '../Simulator';
 
 const SCANNED_CODE = 'SL-2209841';
 const WIDTH = 480;
@@ -60,7 +68,7 @@ function drawBarcode(context: CanvasRenderingContext2D): void {
   context.fillText('Click to simulate a scan', WIDTH / 2, 388);
 }
 
-export function Camera({ ref, onScanned, onReady }: CameraProps): ReactNode {
+function WorkingCamera({ ref, onScanned, onReady }: CameraProps): ReactNode {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const drawScene = onScanned ? drawBarcode : drawCargo;
   useEffect(() => {
@@ -85,4 +93,19 @@ export function Camera({ ref, onScanned, onReady }: CameraProps): ReactNode {
   ) : (
     canvas
   );
+}
+
+function FailingCamera({ onError }: CameraProps): ReactNode {
+  useEffect(() => onError(), [onError]);
+  return null;
+}
+
+export function createCamera(simulator: Simulator): ComponentType<CameraProps> {
+  return function Camera(props) {
+    return simulator.state.isCameraWorking ? (
+      <WorkingCamera {...props} />
+    ) : (
+      <FailingCamera {...props} />
+    );
+  };
 }

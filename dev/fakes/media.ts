@@ -1,5 +1,5 @@
 import type { FileKind, MediaServices } from '../../src/native/types/media';
-import { Camera } from './Camera';
+import { createCamera } from './Camera';
 import type { FakeEnvironment } from './device';
 import { createFakeFileSystem, readAsDataUri } from './fileSystem';
 import { SignaturePad } from './SignaturePad';
@@ -51,7 +51,7 @@ export function createFakeMediaServices(environment: FakeEnvironment): MediaServ
       const objectUrl = URL.createObjectURL(await (await fetch(uri)).blob());
       simulator.recordAction({ type: 'link', detail: `Viewer: ${title}`, uri: objectUrl });
     },
-    Camera,
+    Camera: createCamera(simulator),
     SignaturePad,
     VideoPlayer: createFakeVideoPlayer(simulator),
   };

@@ -40,6 +40,12 @@ test("a driver's records before they load", async ({ page }) => {
   await captureQueryStates(page, 'driver-safety', '/drivers/*/safety', () =>
     pressByKey(page, 'drivers.sections.safety', 'tab'),
   );
+  await captureQueryStates(page, 'driver-inspections', '/dvirs*', () =>
+    pressByKey(page, 'drivers.sections.inspections', 'tab'),
+  );
+  await captureQueryStates(page, 'driver-work', '/{tasks,routes,drivers/*/training}*', () =>
+    pressByKey(page, 'drivers.sections.work', 'tab'),
+  );
 });
 
 test('the audit export', async ({ page }) => {

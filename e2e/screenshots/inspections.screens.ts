@@ -1,8 +1,9 @@
-import { createDriver, createManager, signInToDemo } from '../support/api';
+import { randomUUID } from 'node:crypto';
+import { createDriver, createManager, createVehicle, signInToDemo } from '../support/api';
 import { captureQueryStates, captureScreen, pressByKey, translate } from '../support/capture';
 import { drawSignature, takePhoto } from '../support/media';
 import { openApp, pressButton, setOnline, setPermission, test } from '../support/phone';
-import { createFleet, passUncheckedItems } from '../support/work';
+import { buildDvirReport, createFleet, passUncheckedItems } from '../support/work';
 
 async function openInspections(page, driver) {
   await openApp(page, driver);
@@ -51,6 +52,29 @@ test('the vehicle step before it loads', async ({ page }) => {
     await pressByKey(page, 'inspections.types.pre');
   });
   await captureScreen(page, 'inspect-vehicle-empty');
+});
+
+test('the vehicle step in a large fleet', async ({ page }) => {
+  const { manager, driver } = await createFleet();
+  for (let unitNo = 301; unitNo <= 312; unitNo += 1) {
+    await createVehicle(manager, String(unitNo));
+  }
+  await openInspections(page, driver);
+  await pressByKey(page, 'inspections.types.pre');
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('31');
+  await captureScreen(page, 'inspect-vehicle-search');
+});
+
+test('a report that the server rejects', async ({ page }) => {
+  const { driver } = await createFleet();
+  await openInspections(page, driver);
+  const report = buildDvirReport({ id: randomUUID() }, { brakes: 'Air leak' });
+  await page.evaluate(
+    payload => window.phone.runtime.userScope.services.outbox.enqueue('dvir', payload),
+    report,
+  );
+  await pressButton(page, new RegExp(await translate(page, 'inspections.summary.rejected')));
+  await captureScreen(page, 'inspection-detail-rejected');
 });
 
 test('the first steps and a draft', async ({ page }) => {

@@ -3,7 +3,7 @@ import { captureScreen, interceptApi, pressByKey, translate } from '../support/c
 import { drawStroke, pressShutter } from '../support/media';
 import { openApp, pressButton, setOnline, setPermission, test } from '../support/phone';
 import { holdSos } from '../support/sos';
-import { assignWorkflow } from '../support/work';
+import { assignWorkflow, createFleet, openConsoleTab, reportUnsafeDefects } from '../support/work';
 
 async function openTile(page, label, kind) {
   const manager = await createManager();
@@ -52,6 +52,23 @@ test('the scanner', async ({ page }) => {
   await openTile(page, 'Scan the seal', 'scan');
   await pressByKey(page, 'tasks.workflow.scan');
   await captureScreen(page, 'scanner');
+});
+
+test('a camera that does not start', async ({ page }) => {
+  await openTile(page, 'Scan the seal', 'scan');
+  await page.evaluate(() => window.phone.simulator.update({ isCameraWorking: false }));
+  await pressByKey(page, 'tasks.workflow.scan');
+  await captureScreen(page, 'camera-error');
+});
+
+test('a signature that the driver has not uploaded yet', async ({ page }) => {
+  const { manager, driver, vehicle } = await createFleet();
+  await reportUnsafeDefects(driver, vehicle, { brakes: 'Air leak' });
+  await openApp(page, manager);
+  await openConsoleTab(page, 'defects');
+  await pressByKey(page, 'inspections.defects.viewReport');
+  await page.getByText(await translate(page, 'media.notUploaded')).waitFor();
+  await captureScreen(page, 'image-not-uploaded');
 });
 
 test('a photo field with the camera denied', async ({ page }) => {

@@ -14,8 +14,8 @@ export async function openConsoleTab(page, tabName) {
   await pressByKey(page, `console.tabs.${tabName}`, 'tab');
 }
 
-/** Syncs a pre-trip report from another phone. `notesByCode` names its unsafe defects. */
-export function reportUnsafeDefects(driver, vehicle, notesByCode) {
+/** Builds a pre-trip report. `notesByCode` names its unsafe defects. */
+export function buildDvirReport(vehicle, notesByCode) {
   const items = DVIR_ITEM_CODES.map(code => ({
     code,
     passed: !notesByCode[code],
@@ -26,7 +26,7 @@ export function reportUnsafeDefects(driver, vehicle, notesByCode) {
       photoFileIds: [],
     },
   }));
-  const report = {
+  return {
     vehicleId: vehicle.id,
     type: 'pre',
     odometerKm: 160_934,
@@ -34,7 +34,11 @@ export function reportUnsafeDefects(driver, vehicle, notesByCode) {
     signatureFileId: randomUUID(),
     acknowledgedDefectIds: [],
   };
-  return syncItems(driver, [buildItem(driver, 'dvir', report)]);
+}
+
+/** Syncs a report from another phone. */
+export function reportUnsafeDefects(driver, vehicle, notesByCode) {
+  return syncItems(driver, [buildItem(driver, 'dvir', buildDvirReport(vehicle, notesByCode))]);
 }
 
 /** Marks the first `maxCount` unchecked items of the open checklist as OK. */
