@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"time"
 
+	jsonv2 "github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/google/uuid"
 
 	"dutyline/server/internal/apperror"
@@ -24,10 +26,16 @@ type Item struct {
 	Payload    json.RawMessage `json:"payload"`
 }
 
+// decodeJSON uses the version 2 decoder, because decoding is a batch's largest cost outside PostgreSQL.
+// Half of a surrogate pair, as a text field's length limit can leave of an emoji, becomes U+FFFD.
+func decodeJSON(encoded []byte, target any) error {
+	return jsonv2.Unmarshal(encoded, target, jsontext.AllowInvalidUTF8(true))
+}
+
 // DecodePayload returns the payload of an item that has passed schema validation.
 func DecodePayload[Payload any](item Item) (Payload, error) {
 	var payload Payload
-	if err := json.Unmarshal(item.Payload, &payload); err != nil {
+	if err := decodeJSON(item.Payload, &payload); err != nil {
 		return payload, apperror.NewInvalidField("payload", "type", "payload of item %s: %v", item.ID, err)
 	}
 	return payload, nil
@@ -47,7 +55,7 @@ func ClampTime(field string, value, receivedAt time.Time) (time.Time, error) {
 // parseItem validates one item against the schema of its kind. The ID is returned even for an invalid item.
 func parseItem(encoded json.RawMessage) (itemID string, item Item, err error) {
 	var fields map[string]any
-	if json.Unmarshal(encoded, &fields) != nil {
+	if decodeJSON(encoded, &fields) != nil {
 		return "", item, apperror.NewInvalidField("items", "type", "the item is not a JSON object")
 	}
 	itemID, _ = fields["id"].(string)
@@ -64,7 +72,7 @@ func parseItem(encoded json.RawMessage) (itemID string, item Item, err error) {
 		if err := member.Value.VisitJSON(fields); err != nil {
 			return itemID, item, schema.MapValidationError(err)
 		}
-		if err := json.Unmarshal(encoded, &item); err != nil {
+		if err := decodeJSON(encoded, &item); err != nil {
 			return itemID, item, apperror.NewInvalidField("occurredAt", "format", "decode item: %v", err)
 		}
 		return itemID, item, nil
