@@ -86,7 +86,9 @@ test('an SOS can be flagged from the Driving screen', async ({ page }) => {
   await holdSos(page);
   await pressButton(page, /^Flag emergency/);
 
-  await expect.poll(async () => (await callApi(manager, 'GET', '/sos-flags')).items).toHaveLength(1);
+  await expect
+    .poll(async () => (await callApi(manager, 'GET', '/sos-flags')).items)
+    .toHaveLength(1);
 });
 
 test('the Driving screen counts a new message without showing it', async ({ page }) => {
