@@ -71,7 +71,7 @@ export function createFakeDevice({
     },
     device: {
       getDeviceId: async () => 'simulated-phone',
-      getAppVersion: () => '1.0.0',
+      getAppVersion: () => '1.1.0',
       getLanguageCode: () => Intl.DateTimeFormat().resolvedOptions().locale.slice(0, 2),
       getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     },

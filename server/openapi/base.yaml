@@ -1,6 +1,6 @@
 info:
   title: Dutyline API
-  version: 1.0.0
+  version: 1.1.0
   description: >-
     The scopes of `bearerAuth` are the roles that may call an operation. Tags name the app's cached
     data: a GET provides its tags, and any other method invalidates them. No string may contain NUL.
