@@ -45,4 +45,3 @@ export function DueTimeFields({ control }: { control: Control<AssignmentValues> 
     </>
   );
 }
-
