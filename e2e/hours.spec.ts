@@ -19,6 +19,7 @@ import {
   setOnline,
   test,
 } from './support/phone';
+import { getTimezoneAtHour } from './support/timezone';
 
 async function openHoursAsNewDriver(page) {
   const driver = await createDriver(await createManager());
@@ -34,7 +35,8 @@ async function listServerStatuses(driver) {
 test('acceptance 2: Driving after 7 h 30 min alerts that the break is 30 minutes away', async ({
   page,
 }) => {
-  const driver = await createDriver(await createManager());
+  // In the afternoon the whole shift is today's, so no unsigned day adds an alert of its own.
+  const driver = await createDriver(await createManager({ timezone: getTimezoneAtHour(15) }));
   const events = [buildStatusChange(driver, 'D', 455), buildStatusChange(driver, 'ON', 5)];
   events[1].payload.start = new Date(
     Date.parse(events[0].payload.start) + 450 * 60_000,
