@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useListRoutesQuery, useListUsersQuery } from '../../../api/generated/endpoints';
+import { useListRoutesQuery } from '../../../api/generated/endpoints';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
@@ -10,6 +10,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { countArrivals } from '../../../domain/routes/progress';
 import { joinDetails } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsActiveDriver } from './useIsActiveDriver';
 
 const VISIBLE_ROUTE_COUNT = 3;
 
@@ -20,9 +21,7 @@ export function DriverRoutesSection({ driverId }: Props): ReactNode {
   const format = useFormat();
   const navigation = useNavigation();
   const query = useListRoutesQuery({ driverId });
-  const canAssign = useListUsersQuery().data?.some(
-    user => user.id === driverId && user.active && user.role === 'driver',
-  );
+  const canAssign = useIsActiveDriver(driverId);
   return (
     <>
       <SectionTitle>{t('routes.title')}</SectionTitle>
