@@ -6,7 +6,8 @@ import {
   signInToDemo,
   syncItems,
 } from '../support/api';
-import { captureScreen, pressByKey, translate } from '../support/capture';
+import { captureScreen, pressByKey } from '../support/capture';
+import { fillByKey } from '../support/keys';
 import {
   buildDay,
   choosePin,
@@ -16,7 +17,7 @@ import {
   typePin,
 } from '../support/logbook';
 import { drawSignature } from '../support/media';
-import { fillFields, openApp, pressButton, setOnline, test } from '../support/phone';
+import { openApp, pressButton, setOnline, test } from '../support/phone';
 
 function selectYesterday(page) {
   return page.getByRole('tab', { name: /\d/ }).nth(6).click();
@@ -106,7 +107,7 @@ test('editing a signed day', async ({ page }) => {
   await pressByKey(page, 'logbook.edit.addOffDuty');
   await pressByKey(page, 'logbook.edit.save');
   await captureScreen(page, 'hours-edit-invalid');
-  await fillFields(page, { [await translate(page, 'logbook.edit.reason')]: 'Was parked' });
+  await fillByKey(page, { 'logbook.edit.reason': 'Was parked' });
   await pressByKey(page, 'logbook.edit.save');
   await captureScreen(page, 'hours-edit-over-gps');
   await pressByKey(page, 'common.cancel');
@@ -159,7 +160,7 @@ test('the report and the officer lock, offline', async ({ page }) => {
   await typePin(page, 'report.pin.label', '0000');
   await captureScreen(page, 'report-wrong-pin');
   await pressByKey(page, 'report.pin.forgot');
-  await fillFields(page, { [await translate(page, 'auth.password')]: 'any password' });
+  await fillByKey(page, { 'auth.password': 'any password' });
   await pressByKey(page, 'common.next');
   await captureScreen(page, 'report-reset-pin-offline');
   await pressByKey(page, 'common.close');
